@@ -1,0 +1,38 @@
+const { readdirSync } = require('node:fs');
+
+// test/support/fakes/<package name>.ts replaces the native side of that package.
+const fakePackages = readdirSync('test/support/fakes').map((fileName) => [
+  `^${fileName.replace(/\.tsx?$/, '')}$`,
+  `<rootDir>/test/support/fakes/${fileName}`,
+]);
+
+const moduleNameMapper = {
+  ...Object.fromEntries(fakePackages),
+  '^@react-native-async-storage/async-storage$':
+    '@react-native-async-storage/async-storage/jest/async-storage-mock',
+  '^@/(.*)$': '<rootDir>/$1',
+};
+
+function createPhoneProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/test/{screens,device}/**/*.test.{ts,tsx}'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/setupPhone.ts'],
+    moduleNameMapper,
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: 'node',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/test/{cases,rules,store,services,server,sync}/**/*.test.ts'],
+      moduleNameMapper,
+    },
+    createPhoneProject('ios'),
+    createPhoneProject('android'),
+  ],
+};
