@@ -1,0 +1,4 @@
+/** An expected failure whose `message` is written for the user and safe to display. */
+export class UserError extends Error {
+  override name = 'UserError';
+}
