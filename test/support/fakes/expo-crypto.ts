@@ -1,0 +1,5 @@
+import { randomFillSync } from 'node:crypto';
+
+export function getRandomValues(array) {
+  return randomFillSync(array);
+}

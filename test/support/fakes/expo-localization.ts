@@ -1,0 +1,3 @@
+export function getLocales() {
+  return [{ languageTag: 'en-US', languageCode: 'en', regionCode: 'US', decimalSeparator: '.' }];
+}
