@@ -1,0 +1,9 @@
+import type { Router } from 'express';
+
+import type { AppDependencies } from '../dependencies';
+import { createAuthRouter } from './auth';
+
+/** Each router declares its full paths, its authentication and its body parser. */
+export function createApiRouters(dependencies: AppDependencies): Router[] {
+  return [createAuthRouter(dependencies)];
+}
