@@ -11,5 +11,7 @@ export const rowMetadataSchema = z.object({
   /** For each device, the `updatedAt` of its latest edit that this version descends from. */
   versionVector: z.record(idSchema, timestampSchema),
   deleted: z.boolean(),
+  /** On a deleted job, estimate or tool: a hash of the rows under it that the deletion had seen. */
+  childrenDigest: z.nullable(idSchema),
 });
 export type RowMetadata = z.infer<typeof rowMetadataSchema>;

@@ -8,6 +8,7 @@ import { jobSchema } from './job';
 import { mediaSchema } from './media';
 import { jobPhotoSchema, toolPhotoSchema } from './photo';
 import { priceItemSchema } from './priceItem';
+import { replacedVersionSchema } from './replacedVersion';
 import type { RowMetadata } from './row';
 import { sentVersionSchema } from './sentVersion';
 import { serviceRecordSchema } from './serviceRecord';
@@ -29,6 +30,7 @@ export const TABLE_SCHEMAS = {
   media: mediaSchema,
   jobPhotos: jobPhotoSchema,
   toolPhotos: toolPhotoSchema,
+  replacedVersions: replacedVersionSchema,
 };
 
 export type TableName = keyof typeof TABLE_SCHEMAS;

@@ -5,6 +5,7 @@ import type { RowMetadata } from '@/models/row';
 import { TABLE_SCHEMAS, type Row, type RowFields, type TableName } from '@/models/tables';
 import { UserError } from '@/models/userError';
 
+import { isParentTable, readChildrenDigests, type ParentKey } from './childrenDigest';
 import { getAffectedEstimateId, readEstimateSummary } from './estimateSummary';
 import type { LocalValue } from './localValues';
 import type { RecordChange } from './state';
@@ -32,6 +33,7 @@ export class StoreTransaction extends StoreReader {
   private readonly deviceId: string;
   private readonly changes: RecordChange[] = [];
   private readonly affectedEstimateIds = new Set<string>();
+  private readonly deletedParents: ParentKey[] = [];
 
   constructor(records: RecordTransaction, deviceId: string, now: Timestamp) {
     super(records);
@@ -93,8 +95,24 @@ export class StoreTransaction extends StoreReader {
     return this.records.deleteRecord(recordKey);
   }
 
-  /** Recomputes the summaries of affected estimates, then returns every change made. */
+  /** Writes the values derived from the transaction's rows, then returns every change made. */
   async finalizeChanges(): Promise<RecordChange[]> {
+    await this.writeChildrenDigests();
+    await this.writeEstimateSummaries();
+    return this.changes;
+  }
+
+  private async writeChildrenDigests(): Promise<void> {
+    const digests = await readChildrenDigests(this, this.deletedParents);
+    for (const [index, { table, id }] of this.deletedParents.entries()) {
+      const parent = await this.getRow(table, id);
+      if (!parent?.deleted) continue;
+      const row = { ...parent, childrenDigest: digests[index] ?? null };
+      await this.putEntries(table, [{ row, dirty: true }]);
+    }
+  }
+
+  private async writeEstimateSummaries(): Promise<void> {
     const summaryRecords = await Promise.all(
       [...this.affectedEstimateIds].map(async (estimateId) => {
         // Lines can be pulled before their estimate.
@@ -105,12 +123,12 @@ export class StoreTransaction extends StoreReader {
       }),
     );
     await this.putRecords(summaryRecords.flat());
-    return this.changes;
   }
 
   private createRow<T extends TableName>(table: T, fields: NewRow<T>): Row<T> {
     const id = fields.id ?? createRandomId();
-    return validateRow(table, { ...fields, ...this.createEditStamp(), id, deleted: false });
+    const metadata = { ...this.createEditStamp(), id, deleted: false, childrenDigest: null };
+    return validateRow(table, { ...fields, ...metadata });
   }
 
   private createEditStamp(previous?: RowMetadata): Partial<RowMetadata> {
@@ -136,6 +154,9 @@ export class StoreTransaction extends StoreReader {
     if (isUnchanged) return previous;
 
     const row = { ...patched, ...createStamp(previous) };
+    if (row.deleted && !previous.deleted && isParentTable(table)) {
+      this.deletedParents.push({ table, id });
+    }
     await this.putEntries(table, [{ row, dirty: true }]);
     return row;
   }

@@ -33,6 +33,7 @@ export const EMPTY_STATE: StoreState = {
   estimates: new Map(),
   tools: new Map(),
   serviceRecords: new Map(),
+  replacedVersions: new Map(),
   estimateSummaries: new Map(),
   localValues: new Map(),
   children: new Map(),
