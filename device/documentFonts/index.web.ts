@@ -1,0 +1,20 @@
+import { Asset } from 'expo-asset';
+
+import type { FontFile } from './types';
+
+function readAsDataUri(blob: Blob): Promise<string> {
+  return new Promise((resolve, reject) => {
+    const reader = new FileReader();
+    reader.onload = () => resolve(reader.result as string);
+    reader.onerror = () => reject(reader.error);
+    reader.readAsDataURL(blob);
+  });
+}
+
+export async function readFontAsset(assetModule: number): Promise<FontFile> {
+  const { uri } = Asset.fromModule(assetModule);
+  const response = await fetch(uri);
+  if (!response.ok) throw new Error(`GET ${uri} returned status ${response.status}`);
+  const bytes = new Uint8Array(await response.arrayBuffer());
+  return { bytes, dataUri: await readAsDataUri(new Blob([bytes], { type: 'font/ttf' })) };
+}
