@@ -1,15 +1,16 @@
 import type { Entitlement } from '@/models/entitlement';
 import type { Timestamp } from '@/models/fields';
+import { UserError } from '@/models/userError';
 
 export const FREE_LIMITS = { jobs: 5, tools: 10, priceItems: 20, photos: 3 } as const;
 export type LimitName = keyof typeof FREE_LIMITS;
 
-export class LimitReachedError extends Error {
+export class LimitReachedError extends UserError {
   override name = 'LimitReachedError';
   readonly limit: LimitName;
 
   constructor(limit: LimitName) {
-    super(`Free limit reached: ${limit} (maximum ${FREE_LIMITS[limit]})`);
+    super('You have reached a limit of the free plan.');
     this.limit = limit;
   }
 }

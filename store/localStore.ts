@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { deleteDatabase, openDatabase } from '@/device/database';
 import type { RecordKey, RecordTransaction } from '@/device/database/types';
 import type { Timestamp } from '@/models/fields';
+import { UserError } from '@/models/userError';
 import { groupByKey } from '@/utils/collections';
 import { createTaskQueue } from '@/utils/taskQueue';
 
@@ -49,6 +50,14 @@ function getDatabaseName(storeId: string): string {
   return `chalkbid-${storeId}`;
 }
 
+function rethrowAsUserError(error: unknown): never {
+  if (error instanceof UserError) throw error;
+  throw new UserError(
+    "Your change couldn't be saved. Check that this device has free storage, then try again.",
+    { cause: error },
+  );
+}
+
 async function readStartupRecords(records: RecordTransaction): Promise<RecordChange[]> {
   const tables = [...LIST_TABLES, SUMMARIES_TABLE, LOCAL_VALUES_TABLE];
   const recordsByTable = await Promise.all(tables.map((table) => records.listTable(table)));
@@ -87,10 +96,12 @@ export async function openLocalStore(options: LocalStoreOptions): Promise<LocalS
 
   function commit<T>(work: (transaction: StoreTransaction) => Promise<T>): Promise<T> {
     return enqueueTask(async () => {
-      const { result, changes } = await database.runTransaction('readwrite', async (records) => {
-        const transaction = new StoreTransaction(records, deviceId, getTime());
-        return { result: await work(transaction), changes: await transaction.finalizeChanges() };
-      });
+      const { result, changes } = await database
+        .runTransaction('readwrite', async (records) => {
+          const transaction = new StoreTransaction(records, deviceId, getTime());
+          return { result: await work(transaction), changes: await transaction.finalizeChanges() };
+        })
+        .catch(rethrowAsUserError);
       state.setState((current) => applyChanges(current, changes), true);
       if (changes.some((change) => change.record?.dirty)) {
         for (const listener of editListeners) listener();

@@ -31,7 +31,7 @@ function createTableRange(table: string, afterId: string = ''): IDBKeyRange {
   return IDBKeyRange.bound(createKey(table, afterId), createKey(table, '\uffff'), true);
 }
 
-function encodeRecord({ table, id, parentId, dirty, json }: StoredRecord): IndexedRecord {
+export function encodeRecord({ table, id, parentId, dirty, json }: StoredRecord): IndexedRecord {
   return {
     id,
     json,

@@ -33,7 +33,7 @@ test('a commit that throws stores none of its writes', async () => {
 test('a failed write leaves the in-memory state unchanged', async () => {
   const store = await openTestStore();
   setWriteError(new Error('database or disk is full'));
-  await expect(insertRow(store, 'jobs', buildJob())).rejects.toThrow('disk is full');
+  await expect(insertRow(store, 'jobs', buildJob())).rejects.toThrow("couldn't be saved");
   expect(listJobs(store)).toEqual([]);
 });
 

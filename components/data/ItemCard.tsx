@@ -1,0 +1,53 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Touchable } from '@/components/buttons/Touchable';
+import { useCardStyles } from '@/components/layout/Card';
+import { Column } from '@/components/layout/Column';
+import { Inline } from '@/components/layout/Inline';
+import { AppText } from '@/components/ui/AppText';
+
+interface ItemCardProps {
+  title: string;
+  /** Pills or an amount, to the right of the title. */
+  accessory?: ReactNode;
+  /** A thumbnail, to the left of everything. */
+  leading?: ReactNode;
+  isSelected?: boolean;
+  onPress: () => unknown;
+  /** Usually InfoRows. */
+  children?: ReactNode;
+}
+
+export function ItemCard({
+  title,
+  accessory,
+  leading,
+  isSelected,
+  onPress,
+  children,
+}: ItemCardProps): ReactElement {
+  const cardStyles = useCardStyles();
+  return (
+    <Touchable
+      onPress={onPress}
+      isSelected={isSelected}
+      style={[cardStyles.card, isSelected && cardStyles.selected]}
+    >
+      <Inline gap="md">
+        {leading}
+        <Column gap="xs" fill>
+          <Inline gap="xs" align="flex-start" wrap>
+            <AppText variant="cardTitle" numberOfLines={2} style={styles.title}>
+              {title}
+            </AppText>
+            {accessory}
+          </Inline>
+          {children}
+        </Column>
+      </Inline>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({ title: { flexGrow: 1, flexShrink: 1, flexBasis: '40%' } });

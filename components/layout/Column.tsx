@@ -1,0 +1,15 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { space } from '@/styles/tokens';
+
+interface ColumnProps {
+  gap?: keyof typeof space;
+  /** Takes the free space of its parent. */
+  fill?: boolean;
+  children: ReactNode;
+}
+
+export function Column({ gap, fill, children }: ColumnProps): ReactElement {
+  return <View style={{ gap: gap && space[gap], flex: fill ? 1 : undefined }}>{children}</View>;
+}

@@ -1,0 +1,30 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View, type ViewStyle } from 'react-native';
+
+import { space } from '@/styles/tokens';
+
+interface InlineProps {
+  gap?: keyof typeof space;
+  align?: ViewStyle['alignItems'];
+  justify?: ViewStyle['justifyContent'];
+  wrap?: boolean;
+  children: ReactNode;
+}
+
+/** Lays `children` out in a row. */
+export function Inline({
+  gap = 'sm',
+  align = 'center',
+  justify,
+  wrap,
+  children,
+}: InlineProps): ReactElement {
+  const style: ViewStyle = {
+    flexDirection: 'row',
+    flexWrap: wrap ? 'wrap' : 'nowrap',
+    alignItems: align,
+    justifyContent: justify,
+    gap: space[gap],
+  };
+  return <View style={style}>{children}</View>;
+}

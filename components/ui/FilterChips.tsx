@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { ScrollView } from 'react-native';
+
+import { Touchable } from '@/components/buttons/Touchable';
+import { createStylesHook } from '@/context/theme';
+import { radius, space } from '@/styles/tokens';
+
+import { AppText } from './AppText';
+
+interface FilterChipsProps<Value extends string> {
+  options: { value: Value; label: string; count?: number }[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+/** A row that scrolls sideways, out to the edges of a container with the standard gutter. */
+export function FilterChips<Value extends string>({
+  options,
+  value,
+  onChange,
+}: FilterChipsProps<Value>): ReactElement {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+      contentContainerStyle={styles.row}
+    >
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            aria-label={[option.label, option.count].join(' ').trim()}
+            isSelected={isSelected}
+            onPress={() => onChange(option.value)}
+            style={[styles.chip, isSelected && styles.selectedChip]}
+          >
+            <AppText variant="label" tone={isSelected ? 'onFill' : 'text'}>
+              {option.label}
+            </AppText>
+            {option.count !== undefined && (
+              <AppText variant="detail" tone={isSelected ? 'onFill' : 'muted'}>
+                {option.count}
+              </AppText>
+            )}
+          </Touchable>
+        );
+      })}
+    </ScrollView>
+  );
+}
+
+const useStyles = createStylesHook((palette) => ({
+  scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.lg },
+  row: { gap: space.sm, paddingHorizontal: space.lg },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: palette.divider,
+    backgroundColor: palette.card,
+  },
+  selectedChip: { backgroundColor: palette.accentFill, borderColor: palette.accentFill },
+}));

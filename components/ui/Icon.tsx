@@ -1,0 +1,18 @@
+import MaterialIcons from '@expo/vector-icons/MaterialIcons';
+import type { ReactElement } from 'react';
+
+import { usePalette } from '@/context/theme';
+import type { Tone } from '@/styles/palettes';
+
+export type IconName = keyof typeof MaterialIcons.glyphMap;
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  tone?: Tone;
+}
+
+/** Decorative: the control that contains an icon carries the accessible name. */
+export function Icon({ name, size = 24, tone = 'accent' }: IconProps): ReactElement {
+  return <MaterialIcons name={name} size={size} color={usePalette()[tone]} aria-hidden />;
+}

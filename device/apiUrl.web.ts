@@ -1,0 +1,4 @@
+/** One server serves both the browser app and the API. */
+export function getApiUrl(): string {
+  return window.location.origin;
+}
