@@ -1,0 +1,18 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { configure } from '@testing-library/react-native';
+
+import { resetFileSystem } from './fakes/expo-file-system';
+import { resetDatabases } from './fakes/expo-sqlite';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+configure({ asyncUtilTimeout: 10_000 });
+
+beforeEach(async () => {
+  resetDatabases();
+  resetFileSystem();
+  await AsyncStorage.clear();
+});

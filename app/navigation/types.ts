@@ -1,0 +1,60 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ComponentType } from 'react';
+
+import type { LimitName } from '@/rules/limits';
+
+export type TabParams = {
+  Jobs: undefined;
+  Estimates: undefined;
+  Tools: undefined;
+  Costs: undefined;
+  Settings: undefined;
+};
+
+/** Params are strings, because in a browser they are part of the address. */
+export type StackParams = {
+  Welcome: undefined;
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+
+  JobDetail: { jobId: string };
+  JobForm: { jobId?: string } | undefined;
+
+  /** For an estimate that is not saved yet, `estimateId` is unused so far and `jobId` is set. */
+  EstimateEditor: { estimateId: string; jobId?: string };
+  EstimatePreview: { estimateId: string; versionId?: string };
+
+  PriceList: undefined;
+  PriceItemForm: { priceItemId?: string } | undefined;
+
+  ToolDetail: { toolId: string };
+  ToolForm: { toolId?: string } | undefined;
+
+  CompanyProfile: undefined;
+  DocumentSettings: undefined;
+  EstimateNumbers: undefined;
+  Upgrade: { limit?: LimitName } | undefined;
+
+  SignIn: undefined;
+  CreateAccount: undefined;
+};
+
+export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
+
+export type TabScreenProps<Name extends keyof TabParams> = CompositeScreenProps<
+  BottomTabScreenProps<TabParams, Name>,
+  NativeStackScreenProps<StackParams>
+>;
+
+/** The stack screens of one area, each with its address. */
+export type Routes = {
+  [Name in keyof StackParams]?: { path: string; component: ComponentType<ScreenProps<Name>> };
+};
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- types useNavigation()
+    interface RootParamList extends StackParams {}
+  }
+}
