@@ -16,7 +16,8 @@ import { rowMetadataSchema } from './row';
 export const ESTIMATE_STATUSES = ['draft', 'sent', 'accepted', 'rejected'] as const;
 export type EstimateStatus = (typeof ESTIMATE_STATUSES)[number];
 
-export const sequenceNumberSchema = createIntegerSchema(1, 2_000_000_000);
+export const MAX_SEQUENCE_NUMBER = 2_000_000_000;
+export const sequenceNumberSchema = createIntegerSchema(1, MAX_SEQUENCE_NUMBER);
 export const estimateNumberSchema = createTextSchema(24);
 
 /** Everything besides the lines that the totals depend on. */

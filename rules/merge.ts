@@ -22,11 +22,20 @@ export function extractFields<T extends TableName>(row: Row<T>): RowFields<T> {
   return fields;
 }
 
+function isEqualJson(a: unknown, b: unknown): boolean {
+  if (typeof a !== 'object' || typeof b !== 'object' || a === null || b === null) return a === b;
+  const entries = Object.entries(a);
+  return (
+    entries.length === Object.keys(b).length &&
+    entries.every(([key, value]) => isEqualJson(value, (b as Record<string, unknown>)[key]))
+  );
+}
+
 /** The names of the fields, metadata aside, whose values differ between two versions of a row. */
 export function listDifferingFields(a: Row, b: Row): string[] {
   const otherFields: Record<string, unknown> = b;
   return Object.entries(extractFields(a))
-    .filter(([name, value]) => JSON.stringify(value) !== JSON.stringify(otherFields[name]))
+    .filter(([name, value]) => !isEqualJson(value, otherFields[name]))
     .map(([name]) => name);
 }
 

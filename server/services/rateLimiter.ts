@@ -12,6 +12,7 @@ export const DEFAULT_RATE_LIMITS = {
   authRequestsByIp: { maxCount: 300, windowSeconds: 900 },
   passwordAttemptsByEmail: { maxCount: 10, windowSeconds: 900 },
   resetCodesByEmail: { maxCount: 5, windowSeconds: 3600 },
+  syncsByAccount: { maxCount: 1200, windowSeconds: 60 },
   uploadsByAccount: { maxCount: 600, windowSeconds: 60 },
 };
 export type RateLimits = typeof DEFAULT_RATE_LIMITS;

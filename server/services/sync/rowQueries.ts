@@ -1,0 +1,122 @@
+import { getTableColumns, getTableName, sql, type SQL } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
+
+import { TABLE_NAMES, type Row, type TableName } from '@/models/tables';
+
+import type { QueryExecutor } from '../../db/connection';
+import { SYNCED_TABLES } from '../../db/syncedTables';
+
+/** An open transaction that holds the lock on the account's sync state. */
+export interface AccountTransaction {
+  executor: QueryExecutor;
+  accountId: string;
+}
+
+/** The versions above `after`, up to and including `last`. */
+export interface VersionRange {
+  after: number;
+  last: number;
+}
+
+export interface RowChange {
+  table: TableName;
+  version: number;
+  jsonLength: number;
+}
+
+type TableSql = Record<'name' | 'columns' | 'selection' | 'recordType' | 'assignments', SQL>;
+
+/** Derives, from a table's Drizzle definition, the fragments that map columns to JSON keys. */
+function buildTableSql(tableName: TableName): TableSql {
+  const table = SYNCED_TABLES[tableName];
+  const { accountId, version, jsonLength, ...rowColumns } = getTableColumns(table);
+  const columns = Object.entries(rowColumns).map(([key, column]) => ({
+    key: `"${key}"`,
+    name: `"${toSnakeCase(key)}"`,
+    type: column.getSQLType(),
+  }));
+  return {
+    name: sql.raw(`"${getTableName(table)}"`),
+    columns: sql.raw(columns.map(({ name }) => name).join()),
+    selection: sql.raw(columns.map(({ name, key }) => `${name} as ${key}`).join()),
+    recordType: sql.raw(columns.map(({ key, type }) => `${key} ${type}`).join()),
+    assignments: sql.raw(columns.map(({ name }) => `${name} = excluded.${name}`).join()),
+  };
+}
+
+const TABLE_SQL = Object.fromEntries(
+  TABLE_NAMES.map((table) => [table, buildTableSql(table)]),
+) as Record<TableName, TableSql>;
+
+async function selectRows(
+  { executor, accountId }: AccountTransaction,
+  table: TableName,
+  condition: SQL,
+): Promise<Row[]> {
+  const { name, selection } = TABLE_SQL[table];
+  const result = await executor.execute<{ rows: Row[] | null }>(sql`
+    select json_agg(selected) as rows
+    from (select ${selection} from ${name} where account_id = ${accountId} and ${condition}) selected
+  `);
+  return result.rows[0]?.rows ?? [];
+}
+
+export function selectRowsById(
+  transaction: AccountTransaction,
+  table: TableName,
+  ids: string[],
+): Promise<Row[]> {
+  return selectRows(transaction, table, sql`id = any(${sql.param(ids)})`);
+}
+
+export function selectRowsByVersion(
+  transaction: AccountTransaction,
+  table: TableName,
+  range: VersionRange,
+): Promise<Row[]> {
+  return selectRows(transaction, table, sql`version > ${range.after} and version <= ${range.last}`);
+}
+
+/** The first `limit` changes in `range`, over all tables, in version order. */
+export async function selectChanges(
+  { executor, accountId }: AccountTransaction,
+  range: VersionRange,
+  limit: number,
+): Promise<RowChange[]> {
+  const selects = TABLE_NAMES.map(
+    (table) => sql`(
+      select ${table}::text as "table", version, json_length as "jsonLength"
+      from ${TABLE_SQL[table].name}
+      where account_id = ${accountId} and version > ${range.after} and version <= ${range.last}
+      order by version limit ${limit}
+    )`,
+  );
+  const result = await executor.execute<{ changes: RowChange[] | null }>(sql`
+    select json_agg(change order by version) as changes
+    from (${sql.join(selects, sql` union all `)} order by version limit ${limit}) change
+  `);
+  return result.rows[0]?.changes ?? [];
+}
+
+/** Writes `rows` in one statement, with consecutive versions that start at `firstVersion`. */
+export async function upsertRows(
+  { executor, accountId }: AccountTransaction,
+  table: TableName,
+  rows: Row[],
+  firstVersion: number,
+): Promise<void> {
+  const { name, columns, recordType, assignments } = TABLE_SQL[table];
+  const records = rows.map((row, index) => ({
+    version: firstVersion + index,
+    jsonLength: JSON.stringify(row).length,
+    ...row,
+  }));
+  await executor.execute(sql`
+    insert into ${name} (account_id, version, json_length, ${columns})
+    select ${accountId}, *
+    from json_to_recordset(${JSON.stringify(records)})
+      as (version bigint, "jsonLength" integer, ${recordType})
+    on conflict (account_id, id) do update
+    set version = excluded.version, json_length = excluded.json_length, ${assignments}
+  `);
+}
