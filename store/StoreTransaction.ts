@@ -1,4 +1,4 @@
-import type { RecordTransaction, StoredRecord } from '@/device/database/types';
+import type { RecordKey, RecordTransaction, StoredRecord } from '@/device/database/types';
 import { createRandomId } from '@/device/randomId';
 import type { Timestamp } from '@/models/fields';
 import type { RowMetadata } from '@/models/row';
@@ -78,21 +78,30 @@ export class StoreTransaction extends StoreReader {
 
   /** Writes `entries` as given, without validation or stamping. For sync and for moving stores. */
   async putEntries<T extends TableName>(table: T, entries: RowEntry<T>[]): Promise<void> {
-    for (const { row } of entries) {
-      const estimateId = getAffectedEstimateId(table, row);
-      if (estimateId !== null) this.affectedEstimateIds.add(estimateId);
-    }
+    for (const { row } of entries) this.markEstimateAffected(table, row);
     await this.putRecords(entries.map((entry) => encodeEntry(table, entry)));
+  }
+
+  /** Removes a row without leaving a mark. Only for a row that the server has never stored. */
+  purgeRow(table: TableName, row: Row): Promise<void> {
+    this.markEstimateAffected(table, row);
+    return this.deleteRecord({ table, id: row.id });
   }
 
   setLocalValue<T>({ key }: LocalValue<T>, value: T): Promise<void> {
     return this.putRecords([createLocalRecord(LOCAL_VALUES_TABLE, key, value)]);
   }
 
+  /** An `update` that changes nothing writes nothing, so the value keeps its identity in state. */
+  async updateLocalValue<T>(localValue: LocalValue<T>, update: (value: T) => T): Promise<void> {
+    const previous = await this.getLocalValue(localValue);
+    const next = update(previous);
+    if (JSON.stringify(next) !== JSON.stringify(previous))
+      await this.setLocalValue(localValue, next);
+  }
+
   clearLocalValue({ key }: LocalValue<unknown>): Promise<void> {
-    const recordKey = { table: LOCAL_VALUES_TABLE, id: key };
-    this.changes.push({ ...recordKey, record: null });
-    return this.records.deleteRecord(recordKey);
+    return this.deleteRecord({ table: LOCAL_VALUES_TABLE, id: key });
   }
 
   /** Writes the values derived from the transaction's rows, then returns every change made. */
@@ -159,6 +168,16 @@ export class StoreTransaction extends StoreReader {
     }
     await this.putEntries(table, [{ row, dirty: true }]);
     return row;
+  }
+
+  private markEstimateAffected(table: TableName, row: Row): void {
+    const estimateId = getAffectedEstimateId(table, row);
+    if (estimateId !== null) this.affectedEstimateIds.add(estimateId);
+  }
+
+  private deleteRecord(key: RecordKey): Promise<void> {
+    this.changes.push({ ...key, record: null });
+    return this.records.deleteRecord(key);
   }
 
   private async putRecords(records: StoredRecord[]): Promise<void> {

@@ -96,5 +96,12 @@ function applyChildChanges(
     const liveRows = [...rowsById.values()].filter((row) => !row.deleted);
     children.set(key, liveRows);
   }
+  // A removed record has no parent id, so every loaded parent is searched.
+  for (const { id } of changes.filter((change) => change.record === null)) {
+    for (const [key, rows] of children) {
+      const remainingRows = rows.filter((row) => row.id !== id);
+      if (remainingRows.length < rows.length) children.set(key, remainingRows);
+    }
+  }
   return { ...state, children };
 }
