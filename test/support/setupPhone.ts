@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
+import 'react-native-gesture-handler/jestSetup';
 
 import { resetFileSystem } from './fakes/expo-file-system';
 import { resetDatabases } from './fakes/expo-sqlite';
@@ -8,6 +9,9 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+
+// Reanimated itself runs unmocked, on the JavaScript thread.
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 
 configure({ asyncUtilTimeout: 10_000 });
 
