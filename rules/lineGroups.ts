@@ -1,20 +1,12 @@
 import type { EstimateLine } from '@/models/estimateLine';
 import type { EstimateSection } from '@/models/estimateSection';
 
+import { compareSortOrder } from './sortOrder';
+
 export interface LineGroup {
   /** Null for the lines outside any section. */
   section: EstimateSection | null;
   lines: EstimateLine[];
-}
-
-interface Sortable {
-  id: string;
-  sort: number;
-}
-
-/** Ties go by id, so that every device shows the same order. */
-export function compareSortOrder(a: Sortable, b: Sortable): number {
-  return a.sort - b.sort || (a.id < b.id ? -1 : 1);
 }
 
 /**

@@ -1,17 +1,16 @@
 import { MAX_PERCENT, type Cents, type Thousandths } from '@/models/fields';
 
-/** Returns `left × right ÷ divisor`, rounded half-up. The product can exceed 2^53, hence BigInt. */
-export function multiplyAndRound(left: number, right: number, divisor: number): number {
-  const doubledProduct = BigInt(left) * BigInt(right) * 2n;
-  return Number((doubledProduct + BigInt(divisor)) / (BigInt(divisor) * 2n));
+/** Rounds half-up. Operands are BigInt because a product can exceed 2^53 before it is scaled. */
+export function divideAndRound(dividend: bigint, divisor: bigint): number {
+  return Number((dividend * 2n + divisor) / (divisor * 2n));
 }
 
 export function calculateLineTotal(line: { qty: Thousandths; unitPrice: Cents }): Cents {
-  return multiplyAndRound(line.qty, line.unitPrice, 1000);
+  return divideAndRound(BigInt(line.qty) * BigInt(line.unitPrice), 1000n);
 }
 
 export function calculatePercentage(amount: Cents, percent: Thousandths): Cents {
-  return multiplyAndRound(amount, percent, MAX_PERCENT);
+  return divideAndRound(BigInt(amount) * BigInt(percent), BigInt(MAX_PERCENT));
 }
 
 export function sumAmounts(amounts: readonly Cents[]): Cents {

@@ -110,6 +110,6 @@ function createAmbiguityFailure(number: string, deviceMark: DecimalMark): ParseF
   return { ...failure, readings: [asDecimal, asInteger] };
 }
 
-function createFailure(reason: ParseFailure['reason'], message: string): ParseFailure {
+export function createFailure(reason: ParseFailure['reason'], message: string): ParseFailure {
   return { ok: false, reason, message, readings: [] };
 }

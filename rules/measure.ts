@@ -1,0 +1,53 @@
+import { MAX_PERCENT, type Thousandths } from '@/models/fields';
+import type { Measurement } from '@/models/measurement';
+
+import { divideAndRound } from './money';
+import { BASE_UNITS, parseTypedLength } from './typedLength';
+import type { DecimalMark } from './typedNumber';
+
+export type MeasurementPart = Measurement['parts'][number];
+
+export interface MeasuredAmounts {
+  /** The parts minus the openings. */
+  net: Thousandths;
+  withWaste: Thousandths;
+  /** `withWaste`, or the whole packs that cover it. */
+  quantity: Thousandths;
+}
+
+export function getDimensionNames(kind: Measurement['kind']): ('length' | 'width')[] {
+  return kind === 'area' ? ['length', 'width'] : ['length'];
+}
+
+/** Returns null if a dimension does not parse, or if nothing is left. Blank parts are skipped. */
+export function calculateMeasurement(
+  measurement: Measurement,
+  mark: DecimalMark,
+): MeasuredAmounts | null {
+  const { kind, system, parts, wastePct, packSize } = measurement;
+  const dimensionNames = getDimensionNames(kind);
+
+  let exactNet = 0n;
+  for (const part of parts) {
+    if (dimensionNames.every((name) => part[name].trim() === '')) continue;
+    let size = part.subtract ? -1n : 1n;
+    for (const name of dimensionNames) {
+      const dimension = parseTypedLength(part[name], system, mark);
+      if (!dimension.ok) return null;
+      size *= BigInt(dimension.value);
+    }
+    exactNet += size;
+  }
+  if (exactNet <= 0n) return null;
+
+  const baseUnitsPerThousandth = BigInt(BASE_UNITS[system] ** dimensionNames.length / 1000);
+  const withWaste = divideAndRound(
+    exactNet * BigInt(MAX_PERCENT + wastePct),
+    baseUnitsPerThousandth * BigInt(MAX_PERCENT),
+  );
+  return {
+    net: divideAndRound(exactNet, baseUnitsPerThousandth),
+    withWaste,
+    quantity: packSize === null ? withWaste : Math.ceil(withWaste / packSize) * 1000,
+  };
+}

@@ -1,0 +1,63 @@
+import type { Measurement } from '@/models/measurement';
+
+import { createFailure, parseTypedNumber, type DecimalMark, type ParseResult } from './typedNumber';
+
+const BASE_UNITS_PER_INCH = 8000;
+
+/**
+ * Lengths are integers, so that nothing is rounded before the final quantity: micrometres for
+ * metric, and for imperial a unit that divides both 1/64 and 1/1000 of an inch.
+ */
+export const BASE_UNITS = { metric: 1_000_000, imperial: 12 * BASE_UNITS_PER_INCH } as const;
+
+const METRIC_SCALES: Record<string, number> = { mm: 1000, cm: 10_000 };
+const METRIC_PATTERN = /^(.*?)\s*(mm|cm|m)?$/;
+const INCH_PATTERN = /^(.*?)[\s-]*(?:(\d+)\/(2|4|8|16|32|64))?\s*"?$/;
+
+/** Parses a length as typed (`3,2`, `240 cm`, `12' 7 1/2"`) to `BASE_UNITS[system]` per m or ft. */
+export function parseTypedLength(
+  text: string,
+  system: Measurement['system'],
+  mark: DecimalMark,
+): ParseResult {
+  const lowercase = text.trim().toLowerCase();
+  const result =
+    system === 'metric' ? parseMetric(lowercase, mark) : parseImperial(lowercase, mark);
+  if (result.ok ? result.value > 0 : result.reason !== 'not a number') return result;
+
+  const examples = system === 'metric' ? `3${mark}2 or 320 cm` : `12${mark}5 or 12' 6"`;
+  return createFailure('not a number', `Enter a length, like ${examples}.`);
+}
+
+/** An absent or zero component, such as the inches of 12' 0", is 0. */
+function parseComponent(text: string, scale: number, mark: DecimalMark): ParseResult {
+  if (/^\s*0*\s*$/.test(text)) return { ok: true, value: 0 };
+  const result = parseTypedNumber(text, 'quantity', mark);
+  return result.ok ? { ok: true, value: result.value * (scale / 1000) } : result;
+}
+
+function parseMetric(text: string, mark: DecimalMark): ParseResult {
+  const [, number = '', unit = 'm'] = METRIC_PATTERN.exec(text) ?? [];
+  return parseComponent(number, METRIC_SCALES[unit] ?? BASE_UNITS.metric, mark);
+}
+
+function parseImperial(typedText: string, mark: DecimalMark): ParseResult {
+  const text = typedText
+    .replace(/feet|foot|ft|[’‘′]/g, "'")
+    .replace(/inches|inch|in|''|[”“″]/g, '"')
+    // Drawings put a hyphen between feet and inches: 12'-7".
+    .replace(/'\s*-/, "'");
+  if (!/['"]/.test(text)) return parseComponent(text, BASE_UNITS.imperial, mark);
+
+  const footMarkIndex = text.indexOf("'");
+  const feetText = text.slice(0, Math.max(footMarkIndex, 0));
+  const remainder = text.slice(footMarkIndex + 1);
+  const [, inchesText = '', numerator = 0, denominator = 1] = INCH_PATTERN.exec(remainder) ?? [];
+
+  const feet = parseComponent(feetText, BASE_UNITS.imperial, mark);
+  const inches = parseComponent(inchesText, BASE_UNITS_PER_INCH, mark);
+  if (!feet.ok) return feet;
+  if (!inches.ok) return inches;
+  const fraction = (Number(numerator) * BASE_UNITS_PER_INCH) / Number(denominator);
+  return { ok: true, value: feet.value + inches.value + fraction };
+}

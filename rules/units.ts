@@ -1,0 +1,51 @@
+import type { LineType } from '@/models/fields';
+import type { Measurement } from '@/models/measurement';
+
+type UnitSystem = Measurement['system'];
+
+export const DEFAULT_UNITS: Record<LineType, string> = { labor: 'h', material: 'pcs' };
+const PACK_UNIT = 'box';
+export const MEASURED_UNITS = {
+  metric: { area: 'm²', length: 'm' },
+  imperial: { area: 'sq ft', length: 'ft' },
+} as const;
+
+const COUNT_UNITS = ['h', 'day', 'pcs', 'job'];
+const PACK_UNITS = [PACK_UNIT, 'roll', 'sheet', 'set', 'point'];
+const SYSTEM_UNITS: Record<UnitSystem, string[]> = {
+  metric: ['m²', 'm', 'm³', 'kg', 'l'],
+  imperial: ['sq ft', 'ft', 'sq yd', 'cu yd', 'lb', 'gal'],
+};
+
+export function suggestUnitSystem(regionCode: string): UnitSystem {
+  return ['US', 'CA', 'PR'].includes(regionCode) ? 'imperial' : 'metric';
+}
+
+/** Every unit on offer, with those of `system` before those of the other system. */
+export function listUnits(system: UnitSystem, customUnits: string[] = []): string[] {
+  const otherSystem = system === 'metric' ? 'imperial' : 'metric';
+  const units = [
+    COUNT_UNITS,
+    SYSTEM_UNITS[system],
+    customUnits,
+    PACK_UNITS,
+    SYSTEM_UNITS[otherSystem],
+  ];
+  return [...new Set(units.flat())];
+}
+
+const STANDARD_UNITS = new Set(['', ...listUnits('metric')]);
+
+export function isCustomUnit(unit: string): boolean {
+  return !STANDARD_UNITS.has(unit);
+}
+
+/** The unit of a measured quantity. A custom unit, or a chosen kind of pack, is kept. */
+export function resolveMeasuredUnit(
+  { system, kind, packSize }: Measurement,
+  currentUnit: string,
+): string {
+  if (isCustomUnit(currentUnit)) return currentUnit;
+  if (packSize === null) return MEASURED_UNITS[system][kind];
+  return PACK_UNITS.includes(currentUnit) ? currentUnit : PACK_UNIT;
+}
