@@ -50,7 +50,7 @@ function getDatabaseName(storeId: string): string {
   return `chalkbid-${storeId}`;
 }
 
-function rethrowAsUserError(error: unknown): never {
+export function rethrowAsUserError(error: unknown): never {
   if (error instanceof UserError) throw error;
   throw new UserError(
     "Your change couldn't be saved. Check that this device has free storage, then try again.",

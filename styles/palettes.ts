@@ -12,6 +12,8 @@ export const lightPalette = {
   outline: '#858B90',
   divider: '#E1E3E5',
   backdrop: 'rgba(0, 0, 0, 0.45)',
+  /** Behind a logo, which is made for white paper. */
+  paper: '#FFFFFF',
   shadow: '0 3px 8px rgba(0, 0, 0, 0.25)',
   pills: {
     green: { text: '#337536', fill: '#DBEFDC' },
@@ -41,6 +43,7 @@ export const darkPalette: Palette = {
   outline: '#787C80',
   divider: '#3A3A3C',
   backdrop: 'rgba(0, 0, 0, 0.65)',
+  paper: '#FFFFFF',
   shadow: '0 3px 8px rgba(0, 0, 0, 0.6)',
   pills: {
     green: { text: '#52B256', fill: '#263928' },

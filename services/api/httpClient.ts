@@ -19,6 +19,8 @@ export interface HttpRequest<T> {
   body?: unknown;
   /** Validates a successful response; a captive portal also responds with 200. */
   responseSchema?: z.ZodMiniType<T>;
+  /** Defaults to JSON. */
+  responseType?: 'arraybuffer';
   timeoutMs?: number;
 }
 
@@ -44,7 +46,12 @@ export function createHttpClient({ baseUrl, token }: HttpClientOptions): HttpCli
           method: request.method,
           url: request.path,
           data: request.body,
-          headers: token ? { Authorization: `Bearer ${token}` } : {},
+          headers: {
+            ...(token && { Authorization: `Bearer ${token}` }),
+            // Android refuses to send a form under any other type. Each platform adds the boundary.
+            ...(request.body instanceof FormData && { 'Content-Type': 'multipart/form-data' }),
+          },
+          responseType: request.responseType,
           timeout: request.timeoutMs ?? DEFAULT_TIMEOUT_MS,
           transitional: { clarifyTimeoutError: true },
         }),

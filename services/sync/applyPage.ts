@@ -8,6 +8,7 @@ import { ESTIMATE_NUMBERING, INCOMPLETE_ESTIMATES } from '@/store/localValues';
 import type { StoreTransaction } from '@/store/StoreTransaction';
 import { indexById } from '@/utils/collections';
 
+import { markMediaUnchecked } from '../media/pulledMedia';
 import type { PushPage } from './pushPage';
 import { REFUSED_ROWS, type RefusedRow } from './syncValues';
 
@@ -102,6 +103,7 @@ export async function applyPage(
   for (const table of TABLE_NAMES)
     pulledRows[table] = await applyTable(transaction, table, exchange);
   await updateRefusedRows(transaction, exchange);
+  await markMediaUnchecked(transaction, pulledRows);
   await updateNumbering(transaction, exchange.reply);
   await transaction.updateLocalValue(INCOMPLETE_ESTIMATES, (incomplete) => {
     if (!hasMorePages(exchange.reply)) return {};
