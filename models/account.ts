@@ -7,8 +7,13 @@ export const MAX_PASSWORD_LENGTH = 128;
 export const RESET_CODE_LENGTH = 8;
 export const RESET_CODE_LIFETIME_MINUTES = 10;
 
+// Copying an address from a contact card or a signature can bring these along.
+const INVISIBLE_CHARACTERS = /[\u200B-\u200F\u202A-\u202E\u2060]/g;
+
 export const accountEmailSchema = z.pipe(
-  z.string('Enter your e-mail address.'),
+  z
+    .string('Enter your e-mail address.')
+    .check(z.overwrite((text) => text.replace(INVISIBLE_CHARACTERS, ''))),
   optionalEmailSchema.check(
     z.minLength(1, 'Enter your e-mail address.'),
     z.toLowerCase(),

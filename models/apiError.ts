@@ -35,12 +35,8 @@ export class ApiError extends Error {
   /** The path of the request field at fault. */
   readonly field: string | undefined;
 
-  constructor(
-    code: ApiErrorCode,
-    message: string,
-    options: { field?: string } & ErrorOptions = {},
-  ) {
-    super(message, options);
+  constructor(code: ApiErrorCode, message: string, options: { field?: string } = {}) {
+    super(message);
     this.code = code;
     this.status = STATUS_BY_ERROR_CODE[code];
     this.field = options.field;

@@ -14,3 +14,9 @@ export const mediaSchema = z.extend(rowMetadataSchema, {
   remoteKey: z.nullable(idSchema),
 });
 export type Media = z.infer<typeof mediaSchema>;
+
+export const MAX_UPLOAD_BYTES = 10 * 1024 * 1024;
+export const MAX_UPLOAD_PIXELS = 25_000_000;
+
+export const mediaUploadResponseSchema = z.object({ remoteKey: idSchema });
+export type MediaUploadResponse = z.infer<typeof mediaUploadResponseSchema>;

@@ -1,5 +1,7 @@
+import { existsSync } from 'node:fs';
 import path from 'node:path';
 
+import type { LevelWithSilent } from 'pino';
 import * as z from 'zod/mini';
 
 import { DEFAULT_RATE_LIMITS, type RateLimits } from './services/rateLimiter';
@@ -7,6 +9,8 @@ import { DEFAULT_RATE_LIMITS, type RateLimits } from './services/rateLimiter';
 export interface SmtpConfig {
   url: string;
   sender: string;
+  /** A PEM file of the certificate authorities to trust, instead of the public ones. */
+  caFile: string | undefined;
 }
 
 export interface ServerConfig {
@@ -21,8 +25,10 @@ export interface ServerConfig {
   maxRowsPerAccount: number;
   maxMediaBytesPerAccount: number;
   rateLimits: RateLimits;
+  logLevel: LevelWithSilent;
 }
 
+/** A start-up failure that the operator can fix. `message` names the setting. */
 export class ConfigError extends Error {
   override name = 'ConfigError';
 }
@@ -60,11 +66,13 @@ const environmentSchema = z
         error: 'must be a URL such as smtps://user:password@host:465',
       }),
     ),
+    SMTP_CA_FILE: z.optional(z.string().check(z.refine(existsSync, 'must name an existing file'))),
     MAIL_FROM: z.optional(z.string().check(z.includes('@', 'must contain an e-mail address'))),
     ALLOWED_ORIGINS: createListSetting(originSchema),
     TRUSTED_PROXIES: createListSetting(proxySchema),
     MAX_ROWS_PER_ACCOUNT: z._default(createIntegerSetting(1, 2e9), 1_000_000),
     MAX_MEDIA_BYTES_PER_ACCOUNT: z._default(createIntegerSetting(1, 1e15), 20e9),
+    LOG_LEVEL: z._default(z.enum(['info', 'warn', 'error'], 'must be info, warn or error'), 'info'),
   })
   .check(
     z.refine((settings) => !settings.SMTP_URL || settings.MAIL_FROM !== undefined, {
@@ -89,12 +97,13 @@ export function parseConfig(environment: Record<string, string | undefined>): Se
     webDirectory: path.resolve(__dirname, '../dist'),
     smtp:
       settings.SMTP_URL && settings.MAIL_FROM
-        ? { url: settings.SMTP_URL, sender: settings.MAIL_FROM }
+        ? { url: settings.SMTP_URL, sender: settings.MAIL_FROM, caFile: settings.SMTP_CA_FILE }
         : null,
     allowedOrigins: settings.ALLOWED_ORIGINS,
     trustedProxies: settings.TRUSTED_PROXIES,
     maxRowsPerAccount: settings.MAX_ROWS_PER_ACCOUNT,
     maxMediaBytesPerAccount: settings.MAX_MEDIA_BYTES_PER_ACCOUNT,
     rateLimits: DEFAULT_RATE_LIMITS,
+    logLevel: settings.LOG_LEVEL,
   };
 }

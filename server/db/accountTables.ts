@@ -58,6 +58,11 @@ export const mediaFiles = pgTable(
   ],
 );
 
+/** Deleted accounts whose media directory may still exist. A row outlives a crash in between. */
+export const pendingMediaDeletions = pgTable('pending_media_deletions', {
+  accountId: uuid().primaryKey(),
+});
+
 /** rate-limiter-flexible dictates the names and the order of these columns. */
 export const rateLimitCounters = pgTable('rate_limit_counters', {
   key: text().primaryKey(),

@@ -10,6 +10,21 @@ export type Database = NodePgDatabase & { $client: Pool };
 export type QueryExecutor = PgDatabase<NodePgQueryResultHKT>;
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
+
+function createDatabase(pool: Pool): Database {
+  const database = drizzle(pool, DRIZZLE_OPTIONS);
+  // Drizzle never releases a pooled connection whose BEGIN fails, so outages would drain the pool.
+  database.transaction = async (callback, transactionConfig) => {
+    const client = await pool.connect();
+    try {
+      return await drizzle(client, DRIZZLE_OPTIONS).transaction(callback, transactionConfig);
+    } finally {
+      client.release();
+    }
+  };
+  return database;
+}
 
 /** Connects to `databaseUrl` and applies pending migrations. */
 export async function openDatabase(databaseUrl: string, logger: Logger): Promise<Database> {
@@ -28,7 +43,7 @@ export async function openDatabase(databaseUrl: string, logger: Logger): Promise
     await pool.end();
     throw error;
   }
-  return drizzle(pool, { casing: 'snake_case' });
+  return createDatabase(pool);
 }
 
 export function closeDatabase(database: Database): Promise<void> {

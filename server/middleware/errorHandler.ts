@@ -4,6 +4,7 @@ import * as z from 'zod/mini';
 
 import { ApiError } from '@/models/apiError';
 
+import { isDatabaseUnavailable, isDiskFull } from '../errorCauses';
 import { RateLimitError } from '../services/rateLimiter';
 
 /** What Express and its body parser throw for a malformed request. */
@@ -30,13 +31,21 @@ function convertToApiError(error: unknown): ApiError {
   if (error instanceof ApiError) return error;
   const clientError = clientErrorSchema.safeParse(error);
   if (clientError.success) return convertClientError(clientError.data);
+  if (isDiskFull(error)) {
+    return new ApiError('service_unavailable', 'The server is out of disk space. Try again later.');
+  }
+  if (isDatabaseUnavailable(error)) {
+    const message = 'The server cannot reach its database. Try again in a few minutes.';
+    return new ApiError('service_unavailable', message);
+  }
   return new ApiError('internal_error', 'Something went wrong on the server. Try again later.');
 }
 
 export function createErrorHandler(logger: Logger): ErrorRequestHandler {
   return (error: unknown, _request, response, _next) => {
     const apiError = convertToApiError(error);
-    if (apiError.status >= 500) logger.error({ err: error }, 'Request failed');
+    const isUnexpected = apiError !== error && apiError.status >= 500;
+    if (isUnexpected) logger.error({ err: error }, 'Request failed');
     if (response.headersSent) {
       response.destroy();
       return;

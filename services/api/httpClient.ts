@@ -30,7 +30,9 @@ export interface HttpClient {
 }
 
 function convertAxiosError({ code, response }: AxiosError): RequestError {
-  if (!response) return new RequestError(code === 'ETIMEDOUT' ? 'timeout' : 'network');
+  if (code === 'ETIMEDOUT') return new RequestError('timeout');
+  // A 2xx response fails only if its body is cut off.
+  if (!response || response.status < 300) return new RequestError('network');
   const details = apiErrorBodySchema.safeParse(response.data).data?.error;
   const kind = details && response.status < 500 ? 'rejected' : 'server';
   return new RequestError(kind, response.status, details);

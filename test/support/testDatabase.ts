@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 
-import { executeStatement, getLocalDatabaseUrl } from '@/dev/localPostgres';
+import { createEmptyDatabase, executeStatement, getLocalDatabaseUrl } from '@/dev/localPostgres';
 
 /** DATABASE_URL says only where PostgreSQL is. Tests never write to the database that it names. */
 export const adminDatabaseUrl = process.env.DATABASE_URL || getLocalDatabaseUrl('postgres');
@@ -13,10 +13,7 @@ export interface TestDatabase {
 
 export async function createTestDatabase(): Promise<TestDatabase> {
   const name = `chalkbid_test_${randomBytes(8).toString('hex')}`;
-  await executeStatement(
-    adminDatabaseUrl,
-    `create database ${name} template template0 encoding 'UTF8'`,
-  );
+  await createEmptyDatabase(adminDatabaseUrl, name);
   return {
     name,
     // Not `new URL()`, which rejects the socket form postgresql://user@/name?host=/path.

@@ -3,12 +3,13 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { type Logger, pino } from 'pino';
+import type { Logger } from 'pino';
 
 import type { AuthResponse } from '@/models/account';
 import { parseConfig, type ServerConfig } from '@/server/config';
 import type { Database } from '@/server/db/connection';
 import { startServer } from '@/server/httpServer';
+import { createLogger } from '@/server/logger';
 import type { Mailer } from '@/server/services/mailer';
 import { DEFAULT_RATE_LIMITS } from '@/server/services/rateLimiter';
 
@@ -49,7 +50,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
     const server = await startServer({
       config,
       mailer: options.mailer ?? null,
-      logger: options.logger ?? pino({ level: 'error' }, process.stderr),
+      logger: options.logger ?? createLogger('error', process.stderr),
     });
     return {
       baseUrl: `http://127.0.0.1:${server.port}`,

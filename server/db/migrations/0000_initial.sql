@@ -23,6 +23,10 @@ CREATE TABLE "media_files" (
 	CONSTRAINT "media_files_upload_unique" UNIQUE("account_id","upload_hash")
 );
 --> statement-breakpoint
+CREATE TABLE "pending_media_deletions" (
+	"account_id" uuid PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "rate_limit_counters" (
 	"key" text PRIMARY KEY NOT NULL,
 	"points" integer DEFAULT 0 NOT NULL,
