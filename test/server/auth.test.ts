@@ -53,7 +53,8 @@ describe('signup', () => {
     ['password', 'k'.repeat(129), 'at most 128 characters'],
     ['password', 'Password123', 'too common'],
     ['password', '12345678', 'too common'],
-    ['password', '11111111', 'too common'],
+    ['password', '00000000', 'too common'],
+    ['password', '87654321', 'too common'],
     ['password', 'qwertyuiop', 'too common'],
   ])('rejects invalid input %#, naming the %s field', async (field, value, message) => {
     const body = { email: 'invalid@example.com', password, [field]: value };
