@@ -87,10 +87,14 @@ describe('account deletion', () => {
   test('cascades to every table that has an account_id', async () => {
     const tablesWithoutCascade = await queryRows(
       server,
-      `select table_name::text from information_schema.columns
+      `with recursive cascading (table_id) as (
+         select 'accounts'::regclass
+         union select conrelid::regclass from pg_constraint, cascading
+           where confrelid = table_id and confdeltype = 'c'
+       )
+       select table_name::text from information_schema.columns
          where table_schema = 'public' and column_name = 'account_id'
-       except select relname::text from pg_constraint join pg_class on pg_class.oid = conrelid
-         where confrelid = 'accounts'::regclass and confdeltype = 'c'`,
+       except select table_id::text from cascading`,
     );
     expect(tablesWithoutCascade).toEqual([{ table_name: 'pending_media_deletions' }]);
   });
