@@ -10,6 +10,7 @@ import { LocalStoreContext } from '@/context/localStore';
 import { ServicesContext, type AppServices } from '@/context/services';
 import { OpenUpgradeContext } from '@/context/upgrade';
 import { useStartup } from '@/hooks/core/useStartup';
+import { useEntitlementRefresh } from '@/hooks/pro/useEntitlementRefresh';
 import type { LimitName } from '@/rules/limits';
 import { sessionState } from '@/store/sessionState';
 
@@ -27,6 +28,7 @@ export function Root({ services }: { services: AppServices }): ReactElement {
     [navigationRef],
   );
 
+  useEntitlementRefresh(services.billing, status.phase === 'ready');
   useEffect(() => {
     if (status.phase !== 'loading') hideSplashScreen();
   }, [status.phase]);

@@ -1,3 +1,5 @@
 import type { Routes } from '@/app/navigation/types';
 
-export const PRO_ROUTES: Routes = {};
+import { UpgradeScreen } from './UpgradeScreen';
+
+export const PRO_ROUTES: Routes = { Upgrade: { path: 'upgrade', component: UpgradeScreen } };

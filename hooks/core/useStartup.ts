@@ -2,6 +2,7 @@ import { useCallback, useEffect, useState } from 'react';
 
 import { loadUiFonts } from '@/device/uiFonts';
 import { restoreSession } from '@/services/account/session';
+import { loadCachedEntitlement } from '@/services/entitlement';
 import { describeError } from '@/utils/errors';
 
 type StartupStatus = { phase: 'loading' | 'ready' } | { phase: 'failed'; message: string };
@@ -12,7 +13,11 @@ export function useStartup(): [StartupStatus, () => void] {
 
   const startApp = useCallback(() => {
     // The app is usable in the system font, so a font error is only logged.
-    Promise.all([restoreSession(), loadUiFonts().catch(console.error)]).then(
+    Promise.all([
+      restoreSession(),
+      loadCachedEntitlement(),
+      loadUiFonts().catch(console.error),
+    ]).then(
       () => setStatus({ phase: 'ready' }),
       (error: unknown) => setStatus({ phase: 'failed', message: describeError(error) }),
     );

@@ -48,11 +48,7 @@ export function createHttpClient({ baseUrl, token }: HttpClientOptions): HttpCli
           method: request.method,
           url: request.path,
           data: request.body,
-          headers: {
-            ...(token && { Authorization: `Bearer ${token}` }),
-            // Android refuses to send a form under any other type. Each platform adds the boundary.
-            ...(request.body instanceof FormData && { 'Content-Type': 'multipart/form-data' }),
-          },
+          headers: token ? { Authorization: `Bearer ${token}` } : {},
           responseType: request.responseType,
           timeout: request.timeoutMs ?? DEFAULT_TIMEOUT_MS,
           transitional: { clarifyTimeoutError: true },

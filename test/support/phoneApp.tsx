@@ -2,7 +2,16 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { Root } from '@/app/Root';
+import { createLocalBilling } from '@/dev/localBilling';
+import { purchasePro } from '@/services/entitlement';
 import { sessionState } from '@/store/sessionState';
+
+const billing = createLocalBilling(async () => 'succeed');
+
+/** Buys Pro from the local store, before or after the app is launched. */
+export async function grantPro() {
+  await act(() => purchasePro(billing, 'local_pro_yearly'));
+}
 
 export function getOpenStore() {
   return sessionState.getState().session.store;
@@ -19,7 +28,7 @@ export async function runAndFlush(action) {
 
 export async function launchApp(services = {}) {
   sessionState.setState(sessionState.getInitialState());
-  render(<Root services={{ apiUrl: '', ...services }} />);
+  render(<Root services={{ apiUrl: '', billing, ...services }} />);
   await runAndFlush(() => {});
 }
 
