@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Touchable } from '@/components/buttons/Touchable';
-import { useCardStyles } from '@/components/layout/Card';
+import { Card, useCardStyles } from '@/components/layout/Card';
 import { Column } from '@/components/layout/Column';
 import { Inline } from '@/components/layout/Inline';
 import { AppText } from '@/components/ui/AppText';
@@ -14,7 +14,8 @@ interface ItemCardProps {
   /** A thumbnail, to the left of everything. */
   leading?: ReactNode;
   isSelected?: boolean;
-  onPress: () => unknown;
+  /** Without it the card is read-only. */
+  onPress?: () => unknown;
   /** Usually InfoRows. */
   children?: ReactNode;
 }
@@ -28,24 +29,28 @@ export function ItemCard({
   children,
 }: ItemCardProps): ReactElement {
   const cardStyles = useCardStyles();
+  const content = (
+    <Inline gap="md">
+      {leading}
+      <Column gap="xs" fill>
+        <Inline gap="xs" align="flex-start" wrap>
+          <AppText variant="cardTitle" numberOfLines={2} style={styles.title}>
+            {title}
+          </AppText>
+          {accessory}
+        </Inline>
+        {children}
+      </Column>
+    </Inline>
+  );
+  if (!onPress) return <Card>{content}</Card>;
   return (
     <Touchable
       onPress={onPress}
       isSelected={isSelected}
       style={[cardStyles.card, isSelected && cardStyles.selected]}
     >
-      <Inline gap="md">
-        {leading}
-        <Column gap="xs" fill>
-          <Inline gap="xs" align="flex-start" wrap>
-            <AppText variant="cardTitle" numberOfLines={2} style={styles.title}>
-              {title}
-            </AppText>
-            {accessory}
-          </Inline>
-          {children}
-        </Column>
-      </Inline>
+      {content}
     </Touchable>
   );
 }

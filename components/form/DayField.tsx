@@ -16,7 +16,14 @@ import { convertToDate, convertToDay, getToday } from '@/utils/days';
 import { FieldFrame, useFieldStyles } from './FieldFrame';
 import type { DayFieldProps } from './fieldProps';
 
-export function DayField({ label, hint, value, onChange, error }: DayFieldProps): ReactElement {
+export function DayField({
+  label,
+  hint,
+  isRequired,
+  value,
+  onChange,
+  error,
+}: DayFieldProps): ReactElement {
   const fieldStyles = useFieldStyles();
   const palette = usePalette();
   // The iOS calendar reports no event for its initial date, so the sheet confirms a selection.
@@ -50,9 +57,9 @@ export function DayField({ label, hint, value, onChange, error }: DayFieldProps)
         <AppText tone={value === null ? 'muted' : 'text'} fill>
           {valueText}
         </AppText>
-        {value === null && <Icon name="event" size={20} />}
+        {(value === null || isRequired) && <Icon name="event" size={20} />}
       </Touchable>
-      {value !== null && (
+      {value !== null && !isRequired && (
         <IconButton
           icon="close"
           tone="muted"

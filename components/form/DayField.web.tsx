@@ -10,6 +10,7 @@ import type { DayFieldProps } from './fieldProps';
 export function DayField({
   label,
   hint,
+  isRequired,
   value,
   onChange,
   error,
@@ -30,6 +31,7 @@ export function DayField({
       <input
         ref={inputRef}
         type="date"
+        required={isRequired}
         max="9999-12-31"
         aria-label={label}
         aria-invalid={error !== undefined}

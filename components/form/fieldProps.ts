@@ -15,4 +15,6 @@ export interface ChoiceFieldProps<Value extends string> extends FieldBinding<Val
 export interface DayFieldProps extends FieldBinding<Day | null> {
   label: string;
   hint?: string;
+  /** Hides the button that clears the date. */
+  isRequired?: boolean;
 }
