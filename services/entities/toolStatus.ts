@@ -5,13 +5,14 @@ import { hashText } from '@/rules/hash';
 import type { StoreTransaction } from '@/store/StoreTransaction';
 
 export type ToolStatusChange =
-  | { status: 'available' | 'in_service' }
+  | { status: 'available' }
+  | { status: 'in_service' }
   | { status: 'assigned'; jobId: string }
   | { status: 'borrowed'; borrowerName: string };
 
 type StatusFields = Pick<Tool, 'status' | 'jobId' | 'borrowerName'>;
 
-const AVAILABLE: StatusFields = { status: 'available', jobId: null, borrowerName: null };
+export const AVAILABLE: StatusFields = { status: 'available', jobId: null, borrowerName: null };
 
 /** The event names the new job or borrower or, when there is none, the previous one. */
 async function buildEvent(
@@ -23,7 +24,8 @@ async function buildEvent(
   const job = jobId === null ? undefined : await transaction.getRow('jobs', jobId);
   return {
     toolId: tool.id,
-    at: transaction.now,
+    // Follows the tool's own stamps, so that history keeps its order if the clock is set back.
+    at: Math.max(transaction.now, tool.updatedAt + 1),
     fromStatus: tool.status,
     toStatus: next.status,
     jobId,
