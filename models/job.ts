@@ -36,6 +36,13 @@ export const jobDetailsSchema = z.object({
 });
 export type JobDetails = z.infer<typeof jobDetailsSchema>;
 
+export const jobFormSchema = jobDetailsSchema.check(
+  z.refine(({ startDate, endDate }) => !startDate || !endDate || endDate >= startDate, {
+    path: ['endDate'],
+    error: "The planned end date can't be before the start date.",
+  }),
+);
+
 export const jobSchema = z.extend(rowMetadataSchema, {
   ...jobDetailsSchema.shape,
   stage: z.enum(JOB_STAGES),

@@ -6,7 +6,8 @@ import type { ComponentType } from 'react';
 import type { LimitName } from '@/rules/limits';
 
 export type TabParams = {
-  Jobs: undefined;
+  /** `jobId` is the job shown beside the list on a tablet. */
+  Jobs: { jobId?: string } | undefined;
   Estimates: undefined;
   Tools: undefined;
   Costs: undefined;
@@ -19,7 +20,8 @@ export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
 
   JobDetail: { jobId: string };
-  JobForm: { jobId?: string } | undefined;
+  /** A new job takes its customer from the job `customerJobId`. */
+  JobForm: { jobId?: string; customerJobId?: string } | undefined;
 
   /** For an estimate that is not saved yet, `estimateId` is unused so far and `jobId` is set. */
   EstimateEditor: { estimateId: string; jobId?: string };

@@ -1,0 +1,72 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { InfoRow } from '@/components/data/InfoRow';
+import { ItemCard } from '@/components/data/ItemCard';
+import { AppText } from '@/components/ui/AppText';
+import { PendingPill } from '@/components/ui/PendingPill';
+import { getDeviceLocale } from '@/device/locale';
+import { useJobValueText } from '@/hooks/jobs/useJobValueText';
+import type { Job } from '@/models/job';
+import { isJobOverdue } from '@/rules/jobStages';
+import { getToday } from '@/utils/days';
+import { joinLines } from '@/utils/joinLines';
+
+import { JobStatusPill } from './JobStatusPill';
+
+interface JobCardProps {
+  job: Job;
+  isSelected?: boolean;
+  onPress: (job: Job) => unknown;
+}
+
+function formatJobDates({ startDate, endDate }: Job): string {
+  const { formatDay } = getDeviceLocale();
+  if (startDate === null) return endDate === null ? '' : `Until ${formatDay(endDate)}`;
+  if (endDate === null) return `From ${formatDay(startDate)}`;
+  if (startDate === endDate) return formatDay(startDate);
+  return `${formatDay(startDate)} – ${formatDay(endDate)}`;
+}
+
+export const JobCard = memo(function JobCard({
+  job,
+  isSelected,
+  onPress,
+}: JobCardProps): ReactElement {
+  const valueText = useJobValueText(job.id);
+  const datesText = formatJobDates(job);
+  const isOverdue = isJobOverdue(job, getToday());
+  return (
+    <ItemCard
+      title={job.title}
+      isSelected={isSelected}
+      onPress={() => onPress(job)}
+      accessory={
+        <>
+          <PendingPill rowId={job.id} />
+          <JobStatusPill job={job} />
+        </>
+      }
+    >
+      <InfoRow icon="person" text={job.customerName}>
+        {valueText !== '' && (
+          <AppText variant="strong" align="right" style={styles.value}>
+            {valueText}
+          </AppText>
+        )}
+      </InfoRow>
+      {job.siteAddress !== '' && <InfoRow icon="place" text={joinLines(job.siteAddress)} />}
+      {datesText !== '' && (
+        <InfoRow icon={isOverdue ? 'event-busy' : 'event'} text={datesText} isWarning={isOverdue}>
+          {isOverdue && (
+            <AppText variant="label" tone="danger">
+              Overdue
+            </AppText>
+          )}
+        </InfoRow>
+      )}
+    </ItemCard>
+  );
+});
+
+const styles = StyleSheet.create({ value: { maxWidth: '70%' } });
