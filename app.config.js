@@ -1,6 +1,8 @@
 const path = require('node:path');
 
 const TEAL = '#0A7EA4';
+const CAMERA_PERMISSION = 'Chalkbid uses the camera to take photos of your jobs and tools.';
+const PHOTOS_PERMISSION = 'Chalkbid uses the photos you choose for your jobs, tools and logo.';
 
 /** dev/ reuses this config from its own project root, so asset paths are made relative to it. */
 module.exports = ({ projectRoot }) => {
@@ -29,6 +31,13 @@ module.exports = ({ projectRoot }) => {
     },
     android: {
       package: 'com.chalkbid.app',
+      // Expo's template and libraries declare these. The system photo picker needs none of them.
+      blockedPermissions: [
+        'android.permission.READ_EXTERNAL_STORAGE',
+        'android.permission.WRITE_EXTERNAL_STORAGE',
+        'android.permission.SYSTEM_ALERT_WINDOW',
+        'android.permission.VIBRATE',
+      ],
       adaptiveIcon: {
         foregroundImage: resolveAsset('adaptive-icon.png'),
         monochromeImage: resolveAsset('adaptive-icon.png'),
@@ -49,6 +58,24 @@ module.exports = ({ projectRoot }) => {
       ],
       ['expo-secure-store', { faceIDPermission: false }],
       'expo-localization',
+      [
+        'expo-camera',
+        {
+          cameraPermission: CAMERA_PERMISSION,
+          microphonePermission: false,
+          recordAudioAndroid: false,
+          barcodeScannerEnabled: false,
+        },
+      ],
+      [
+        'expo-image-picker',
+        {
+          cameraPermission: CAMERA_PERMISSION,
+          photosPermission: PHOTOS_PERMISSION,
+          microphonePermission: false,
+        },
+      ],
+      'expo-iap',
     ],
   };
 };
