@@ -31,12 +31,13 @@ module.exports = ({ projectRoot }) => {
     },
     android: {
       package: 'com.chalkbid.app',
-      // Expo's template and libraries declare these. The system photo picker needs none of them.
+      // Expo's template and libraries declare these, but the app uses none of them.
       blockedPermissions: [
         'android.permission.READ_EXTERNAL_STORAGE',
         'android.permission.WRITE_EXTERNAL_STORAGE',
         'android.permission.SYSTEM_ALERT_WINDOW',
         'android.permission.VIBRATE',
+        'android.permission.ACCESS_WIFI_STATE',
       ],
       adaptiveIcon: {
         foregroundImage: resolveAsset('adaptive-icon.png'),

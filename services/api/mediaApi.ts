@@ -1,6 +1,4 @@
-import * as z from 'zod/mini';
-
-import { idSchema } from '@/models/fields';
+import { mediaUploadResponseSchema } from '@/models/media';
 
 import type { HttpClient } from './httpClient';
 import { RequestError } from './requestError';
@@ -8,8 +6,6 @@ import { RequestError } from './requestError';
 const TRANSFER_TIMEOUT_MS = 120_000;
 const JPEG_SIGNATURE = [0xff, 0xd8, 0xff];
 const PNG_SIGNATURE = [0x89, 0x50, 0x4e, 0x47];
-
-const uploadReplySchema = z.object({ remoteKey: idSchema });
 
 /** Resolves to the file's remote key. */
 export async function uploadMedia(client: HttpClient, file: Blob): Promise<string> {
@@ -19,7 +15,7 @@ export async function uploadMedia(client: HttpClient, file: Blob): Promise<strin
     method: 'POST',
     path: '/media',
     body,
-    responseSchema: uploadReplySchema,
+    responseSchema: mediaUploadResponseSchema,
     timeoutMs: TRANSFER_TIMEOUT_MS,
   });
   return remoteKey;
