@@ -21,7 +21,7 @@ void preventAutoHideAsync();
 
 export function Root({ services }: { services: AppServices }): ReactElement {
   const [status, retryStartup] = useStartup();
-  const { session } = useStore(sessionState);
+  const session = useStore(sessionState, (state) => state.session);
   const navigationRef = useNavigationContainerRef<StackParams>();
   const openUpgrade = useCallback(
     (limit: LimitName) => navigationRef.navigate('Upgrade', { limit }),
@@ -37,7 +37,8 @@ export function Root({ services }: { services: AppServices }): ReactElement {
     <ServicesContext value={services}>
       <LocalStoreContext value={session?.store ?? null}>
         <OpenUpgradeContext value={openUpgrade}>
-          <AppFrame>
+          {/* The key drops the screens, dialogs and Undo toasts that refer to a closed store. */}
+          <AppFrame key={session?.store.id}>
             {status.phase === 'loading' && <LoadingState />}
             {status.phase === 'failed' && (
               <FailureScreen
@@ -47,11 +48,7 @@ export function Root({ services }: { services: AppServices }): ReactElement {
               />
             )}
             {status.phase === 'ready' && session && (
-              <RootNavigator
-                key={session.store.id}
-                session={session}
-                navigationRef={navigationRef}
-              />
+              <RootNavigator session={session} navigationRef={navigationRef} />
             )}
           </AppFrame>
         </OpenUpgradeContext>

@@ -2,9 +2,11 @@ import type { LocalStore } from '@/store/localStore';
 import { defineLocalValue, type LocalValue } from '@/store/localValues';
 import { selectLocalValue } from '@/store/selectors';
 
+const DRAFT_KEY_PREFIX = 'draft:';
+
 /** Unfinished input. It stays on this device and never syncs. */
 export function defineDraft<T>(key: string): LocalValue<T | null> {
-  return defineLocalValue<T | null>(`draft:${key}`, null);
+  return defineLocalValue<T | null>(DRAFT_KEY_PREFIX + key, null);
 }
 
 export function readDraft<T>(store: LocalStore, key: string): T | null {
@@ -18,4 +20,13 @@ export function saveDraft(store: LocalStore, key: string, draft: unknown): Promi
       ? transaction.clearLocalValue(defineDraft(key))
       : transaction.setLocalValue(defineDraft(key), draft),
   );
+}
+
+export function copyDrafts(source: LocalStore, target: LocalStore): Promise<void> {
+  return target.commit(async (transaction) => {
+    for (const [key, draft] of source.state.getState().localValues) {
+      if (!key.startsWith(DRAFT_KEY_PREFIX)) continue;
+      await transaction.setLocalValue(defineLocalValue<unknown>(key, null), draft);
+    }
+  });
 }

@@ -21,3 +21,15 @@ export function selectIsNumberRepeated(state: StoreState, estimate: Estimate): b
     (other) => other.id !== estimate.id && selectIsEstimateVisible(state, other),
   );
 }
+
+const filterSharedNumbers = memoizeByIdentity((estimates: readonly Estimate[]) =>
+  [...groupByNumber(estimates).values()].filter((group) => group.length > 1).flat(),
+);
+
+/** Estimates with the same number are adjacent. Each call returns a new array. */
+export function selectEstimatesWithRepeatedNumbers(state: StoreState): Estimate[] {
+  return filterSharedNumbers(selectRows(state, 'estimates')).filter(
+    (estimate) =>
+      selectIsEstimateVisible(state, estimate) && selectIsNumberRepeated(state, estimate),
+  );
+}

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Image, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
@@ -8,10 +9,11 @@ import { Inline } from '@/components/layout/Inline';
 import { ScrollArea } from '@/components/layout/ScrollArea';
 import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
-import { useLocalStore } from '@/context/localStore';
 import { createStylesHook } from '@/context/theme';
 import { continueAsGuest } from '@/services/account/session';
 import { space } from '@/styles/tokens';
+
+import { KeptCopyList } from './KeptCopyList';
 
 const BENEFITS: [IconName, string][] = [
   ['calculate', 'Price a job on site, to the cent'],
@@ -21,7 +23,7 @@ const BENEFITS: [IconName, string][] = [
 
 export function WelcomeScreen(): ReactElement {
   const styles = useStyles();
-  const store = useLocalStore();
+  const navigation = useNavigation();
   return (
     <SafeAreaView edges={['top', 'bottom']} style={styles.screen}>
       <ScrollArea>
@@ -45,7 +47,18 @@ export function WelcomeScreen(): ReactElement {
           </Column>
         </View>
         <View style={styles.buttons}>
-          <AppButton label="Continue as guest" onPress={() => continueAsGuest(store)} />
+          <KeptCopyList />
+          <AppButton label="Continue as guest" onPress={continueAsGuest} />
+          <AppButton
+            label="Sign in"
+            variant="tinted"
+            onPress={() => navigation.navigate('SignIn')}
+          />
+          <AppButton
+            label="Create account"
+            variant="link"
+            onPress={() => navigation.navigate('CreateAccount')}
+          />
         </View>
       </ScrollArea>
     </SafeAreaView>

@@ -7,13 +7,14 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ComponentType, type ReactElement } from 'react';
 
+import { AccountSync } from '@/app/auth/AccountSync';
 import { WelcomeScreen } from '@/app/auth/WelcomeScreen';
 import { ErrorBoundary } from '@/components/layout/ErrorBoundary';
 import { usePalette } from '@/context/theme';
 import type { Session } from '@/store/sessionState';
 import { darkPalette, type Palette } from '@/styles/palettes';
 
-import { createLinkingOptions, getRoutes } from './routes';
+import { createLinkingOptions, getHomeRoute, getRoutes } from './routes';
 import { TabNavigator } from './TabNavigator';
 import type { StackParams } from './types';
 
@@ -41,9 +42,9 @@ interface RootNavigatorProps {
 
 export function RootNavigator({ session, navigationRef }: RootNavigatorProps): ReactElement {
   const palette = usePalette();
-  const homeRoute = session.mode === 'welcome' ? 'Welcome' : 'Tabs';
+  const homeRoute = getHomeRoute(session);
   const theme = useMemo(() => createNavigationTheme(palette), [palette]);
-  const linking = useMemo(() => createLinkingOptions(homeRoute), [homeRoute]);
+  const linking = useMemo(() => createLinkingOptions(session), [session]);
 
   return (
     <NavigationContainer
@@ -65,7 +66,7 @@ export function RootNavigator({ session, navigationRef }: RootNavigatorProps): R
           component={homeRoute === 'Welcome' ? WelcomeScreen : TabNavigator}
         />
         <Stack.Group navigationKey={session.mode}>
-          {Object.entries(getRoutes(homeRoute)).map(([name, route]) => (
+          {Object.entries(getRoutes(session)).map(([name, route]) => (
             <Stack.Screen
               key={name}
               name={name as keyof StackParams}
@@ -74,6 +75,7 @@ export function RootNavigator({ session, navigationRef }: RootNavigatorProps): R
           ))}
         </Stack.Group>
       </Stack.Navigator>
+      {session.account && <AccountSync />}
     </NavigationContainer>
   );
 }

@@ -1,9 +1,10 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { BottomTabBar, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { SyncBar } from '@/app/auth/SyncBar';
 import { CostsScreen } from '@/app/costs/CostsScreen';
 import { EstimatesScreen } from '@/app/estimates/EstimatesScreen';
 import { JobsScreen } from '@/app/jobs/JobsScreen';
@@ -42,6 +43,12 @@ export function TabNavigator(): ReactElement {
   return (
     <Tabs.Navigator
       screenLayout={({ children }) => <TabScene>{children}</TabScene>}
+      tabBar={(props) => (
+        <>
+          <SyncBar />
+          <BottomTabBar {...props} />
+        </>
+      )}
       screenOptions={({ route }) => ({
         headerShown: false,
         tabBarHideOnKeyboard: true,

@@ -38,8 +38,12 @@ export type StackParams = {
   EstimateNumbers: undefined;
   Upgrade: { limit?: LimitName } | undefined;
 
-  SignIn: undefined;
+  SignIn: { reason?: 'expired' } | undefined;
   CreateAccount: undefined;
+  ForgotPassword: undefined;
+  ChangePassword: undefined;
+  DeleteAccount: undefined;
+  SyncStatus: undefined;
 };
 
 export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { ADD_BUTTON_SIZE } from '@/components/buttons/AddButton';
+import { usePullToSync } from '@/hooks/account/usePullToSync';
 import { contentColumn, space } from '@/styles/tokens';
 
 interface CardListProps<Item> {
@@ -19,8 +20,10 @@ export function CardList<Item extends { id: string }>({
   header,
   empty,
 }: CardListProps<Item>): ReactElement {
+  const refreshProps = usePullToSync();
   return (
     <FlatList
+      {...refreshProps}
       data={items}
       renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
       ListHeaderComponent={header}

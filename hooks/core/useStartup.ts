@@ -1,7 +1,8 @@
 import { useCallback, useEffect, useState } from 'react';
 
+import { subscribeToExternalSettingChanges } from '@/device/externalSettingChanges';
 import { loadUiFonts } from '@/device/uiFonts';
-import { restoreSession } from '@/services/account/session';
+import { removeOrphanedToken, restoreSession } from '@/services/account/session';
 import { loadCachedEntitlement } from '@/services/entitlement';
 import { describeError } from '@/utils/errors';
 
@@ -11,18 +12,28 @@ type StartupStatus = { phase: 'loading' | 'ready' } | { phase: 'failed'; message
 export function useStartup(): [StartupStatus, () => void] {
   const [status, setStatus] = useState<StartupStatus>({ phase: 'loading' });
 
+  const showFailure = useCallback((error: unknown) => {
+    setStatus({ phase: 'failed', message: describeError(error) });
+  }, []);
+
   const startApp = useCallback(() => {
     // The app is usable in the system font, so a font error is only logged.
     Promise.all([
       restoreSession(),
       loadCachedEntitlement(),
       loadUiFonts().catch(console.error),
-    ]).then(
-      () => setStatus({ phase: 'ready' }),
-      (error: unknown) => setStatus({ phase: 'failed', message: describeError(error) }),
-    );
-  }, []);
+    ]).then(() => setStatus({ phase: 'ready' }), showFailure);
+  }, [showFailure]);
 
-  useEffect(startApp, [startApp]);
+  useEffect(() => {
+    startApp();
+    removeOrphanedToken().catch(console.error);
+  }, [startApp]);
+
+  // Follows a sign-in or sign-out in another browser tab.
+  useEffect(() => {
+    return subscribeToExternalSettingChanges(() => void restoreSession().catch(showFailure));
+  }, [showFailure]);
+
   return [status, startApp];
 }

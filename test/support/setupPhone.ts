@@ -3,6 +3,7 @@ import { configure } from '@testing-library/react-native';
 import 'react-native-gesture-handler/jestSetup';
 
 import { resetFileSystem } from './fakes/expo-file-system';
+import { keychain } from './fakes/expo-secure-store';
 import { resetDatabases } from './fakes/expo-sqlite';
 
 jest.mock(
@@ -16,6 +17,7 @@ jest.mock('react-native-worklets', () => jest.requireActual('react-native-workle
 configure({ asyncUtilTimeout: 10_000 });
 
 beforeEach(async () => {
+  keychain.clear();
   resetDatabases();
   resetFileSystem();
   await AsyncStorage.clear();

@@ -1,0 +1,100 @@
+import { useEffect, useState } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+
+import { useDialog } from '@/context/dialog';
+import { useLocalStore } from '@/context/localStore';
+import { showToast } from '@/hooks/core/toast';
+import { useErrorReporter } from '@/hooks/core/useErrorReporter';
+import { useStoreSelector } from '@/hooks/core/useStoreSelector';
+import type { Estimate } from '@/models/estimate';
+import type { ReplacedVersion } from '@/models/replacedVersion';
+import {
+  describeRefusedRow,
+  describeReplacedVersion,
+  type ReplacedVersionDescription,
+  type SyncIssueDescription,
+} from '@/services/sync/descriptions';
+import { discardRefusedRow, selectRefusedRows } from '@/services/sync/refusedRows';
+import {
+  dismissReplacedVersion,
+  restoreReplacedVersion,
+  selectReplacedVersions,
+} from '@/services/sync/replacedVersions';
+import { LAST_SYNCED_AT, type RefusedRow } from '@/services/sync/syncValues';
+import { selectEstimatesWithRepeatedNumbers } from '@/store/estimateSelectors';
+import { selectLocalValue } from '@/store/selectors';
+
+interface SyncIssues {
+  refusedRows: readonly RefusedRow[];
+  replacedVersions: readonly ReplacedVersion[];
+  repeatedEstimates: readonly Estimate[];
+  issueCount: number;
+}
+
+export function useSyncIssues(): SyncIssues {
+  const refusedRows = useStoreSelector(selectRefusedRows);
+  const replacedVersions = useStoreSelector(selectReplacedVersions);
+  const repeatedEstimates = useStoreSelector(useShallow(selectEstimatesWithRepeatedNumbers));
+  const issueCount = refusedRows.length + replacedVersions.length + repeatedEstimates.length;
+  return { refusedRows, replacedVersions, repeatedEstimates, issueCount };
+}
+
+interface RefusedRowControls {
+  description: SyncIssueDescription;
+  discardChange: () => Promise<void>;
+}
+
+export function useRefusedRow(refused: RefusedRow): RefusedRowControls {
+  const store = useLocalStore();
+  const dialog = useDialog();
+  const description = describeRefusedRow(store.state.getState(), refused);
+
+  async function discardChange(): Promise<void> {
+    const effect = refused.serverRow ? 'goes back to its backed-up version' : 'is deleted';
+    const isConfirmed = await dialog.askConfirmation({
+      title: 'Discard this change?',
+      message: `${description.title} ${effect}.`,
+      confirmLabel: 'Discard',
+      destructive: true,
+    });
+    if (isConfirmed) await discardRefusedRow(store, refused);
+  }
+
+  return { description, discardChange };
+}
+
+interface ReplacedVersionControls {
+  /** Null until it has been read. */
+  description: ReplacedVersionDescription | null;
+  restoreVersion: () => Promise<void>;
+  dismissVersion: () => Promise<void>;
+}
+
+export function useReplacedVersion(version: ReplacedVersion): ReplacedVersionControls {
+  const store = useLocalStore();
+  const dialog = useDialog();
+  const reportError = useErrorReporter();
+  // Any sync can change the current values that the description shows.
+  const lastSyncedAt = useStoreSelector((state) => selectLocalValue(state, LAST_SYNCED_AT));
+  const [description, setDescription] = useState<ReplacedVersionDescription | null>(null);
+
+  useEffect(() => {
+    describeReplacedVersion(store, version).then(setDescription, reportError);
+  }, [store, version, lastSyncedAt, reportError]);
+
+  async function restoreVersion(): Promise<void> {
+    await restoreReplacedVersion(store, version);
+    showToast(description?.restoreLabel === 'Restore' ? 'Restored' : 'Deleted');
+  }
+
+  async function dismissVersion(): Promise<void> {
+    const isConfirmed = await dialog.askConfirmation({
+      title: 'Keep things as they are now?',
+      message: 'You will not be able to restore the replaced version.',
+      confirmLabel: 'Keep as is',
+    });
+    if (isConfirmed) await dismissReplacedVersion(store, version);
+  }
+
+  return { description, restoreVersion, dismissVersion };
+}

@@ -1,0 +1,66 @@
+import { UserError } from '@/models/userError';
+import type { Renumbering } from '@/rules/guestNumbers';
+import { GUEST_STORE_ID, type LocalStore } from '@/store/localStore';
+import type { GuestWork, Session } from '@/store/sessionState';
+
+import type { HttpClient } from '../api/httpClient';
+import { countWork } from '../sync/workCounts';
+import { requestSync } from './backgroundSync';
+import { loadSyncEngine } from './loadSyncEngine';
+import { runSessionTask, updateSession } from './session';
+import { removeStore, runWithStore } from './stores';
+import { syncState } from './syncState';
+
+function assertStoreIsOpen(session: Session, accountStore: LocalStore): void {
+  if (session.store !== accountStore) throw new UserError('You are no longer signed in.');
+}
+
+/** Returns null if `guestStore` is empty. */
+export async function readGuestWork(guestStore: LocalStore): Promise<GuestWork | null> {
+  const { total, description } = await countWork(guestStore);
+  return total === 0 ? null : { description, isOfferPending: false };
+}
+
+export function setGuestUploadOffered(isOfferPending: boolean): Promise<void> {
+  return runSessionTask(({ guestWork }) =>
+    updateSession({ guestWork: guestWork && { ...guestWork, isOfferPending } }),
+  );
+}
+
+/** Moves the guest's work into `accountStore`. Returns the drafts that got a new number. */
+export async function uploadGuestWork(
+  accountStore: LocalStore,
+  client: HttpClient,
+): Promise<Renumbering[]> {
+  syncState.setState({ isAddingGuestWork: true });
+  try {
+    const engine = await loadSyncEngine();
+    // A long first pull runs here, where it reports progress and does not block a sign-out.
+    await requestSync();
+    return await runSessionTask(async (session) => {
+      assertStoreIsOpen(session, accountStore);
+      const renumberings = await runWithStore(GUEST_STORE_ID, (guestStore) =>
+        engine.copyGuestStore(guestStore, accountStore, client),
+      );
+      await removeStore(GUEST_STORE_ID);
+      await updateSession({ guestWork: null });
+      return renumberings;
+    });
+  } finally {
+    syncState.setState({ isAddingGuestWork: false });
+  }
+}
+
+/** Downloads all rows and files of the account, and adds them to the guest store. */
+export async function keepWorkAsGuest(accountStore: LocalStore, client: HttpClient): Promise<void> {
+  const engine = await loadSyncEngine();
+  await engine.downloadAccount(accountStore, client);
+  await runSessionTask(async (session) => {
+    assertStoreIsOpen(session, accountStore);
+    const guestWork = await runWithStore(GUEST_STORE_ID, async (guestStore) => {
+      await engine.copyAccountStore(accountStore, guestStore, client);
+      return readGuestWork(guestStore);
+    });
+    await updateSession({ guestWork });
+  });
+}
