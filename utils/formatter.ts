@@ -1,7 +1,5 @@
 import type { Cents, Day, Thousandths, Timestamp } from '@/models/fields';
 
-import { convertToDate } from './days';
-
 export interface Formatter {
   formatMoney(amount: Cents, currency: string): string;
   formatQuantity(quantity: Thousandths): string;
@@ -39,8 +37,9 @@ export function createFormatter(languageTag: string): Formatter {
       return moneyFormats[currency].format(amount / 100);
     },
     formatDay(day) {
-      dayFormat ??= new Intl.DateTimeFormat(languageTag, DAY_OPTIONS);
-      return dayFormat.format(convertToDate(day));
+      // A format keeps the time zone it was created in, which the device can leave.
+      dayFormat ??= new Intl.DateTimeFormat(languageTag, { ...DAY_OPTIONS, timeZone: 'UTC' });
+      return dayFormat.format(new Date(`${day}T00:00:00Z`));
     },
     formatDateTime(time) {
       dateTimeFormat ??= new Intl.DateTimeFormat(languageTag, {
