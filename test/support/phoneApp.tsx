@@ -1,5 +1,7 @@
 // Drives the whole app under the iOS and Android presets, through the phone's own adapters.
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { ActionSheetIOS, Platform } from 'react-native';
 
 import { Root } from '@/app/Root';
 import { createLocalBilling } from '@/dev/localBilling';
@@ -49,6 +51,57 @@ export async function fillFields(textByLabel) {
   for (const [label, text] of Object.entries(textByLabel)) {
     const field = await screen.findByLabelText(label);
     await runAndFlush(() => fireEvent.changeText(field, text));
+  }
+}
+
+async function chooseIosMenuItem(buttonName, itemLabel) {
+  const showSheet = jest.spyOn(ActionSheetIOS, 'showActionSheetWithOptions').mockImplementation();
+  await pressButtons(buttonName);
+  await waitFor(() => expect(showSheet).toHaveBeenCalled());
+  const [{ options }, selectIndex] = showSheet.mock.lastCall;
+  showSheet.mockRestore();
+  expect(options).toContain(itemLabel);
+  await runAndFlush(() => selectIndex(options.indexOf(itemLabel)));
+}
+
+/** The Android sheet ignores presses while it slides in, and reports one after it slides out. */
+async function chooseAndroidMenuItem(buttonName, itemLabel) {
+  await pressButtons(buttonName);
+  const item = await screen.findByRole('button', { name: itemLabel });
+  await waitFor(() => {
+    fireEvent.press(item);
+    expect(item).not.toBeOnTheScreen();
+  });
+  await runAndFlush(() => {});
+}
+
+/** Presses the button `buttonName`, then chooses `itemLabel` in the action sheet that opens. */
+export function chooseMenuItem(buttonName, itemLabel) {
+  const chooseItem = Platform.OS === 'ios' ? chooseIosMenuItem : chooseAndroidMenuItem;
+  return chooseItem(buttonName, itemLabel);
+}
+
+/** Native pickers change the local date of their `value` and keep its time of day. */
+function selectPickerDay({ value, onValueChange }, day) {
+  const date = new Date(value);
+  if (day) {
+    const [year, month, dayOfMonth] = day.split('-').map(Number);
+    date.setFullYear(year, month - 1, dayOfMonth);
+  }
+  return runAndFlush(() => onValueChange({ nativeEvent: { timestamp: date.getTime() } }, date));
+}
+
+/** Picks `day` (YYYY-MM-DD) in the field `label`. Without `day`, confirms the date it opens on. */
+export async function pickDay(label, day) {
+  if (Platform.OS === 'ios') {
+    await pressButtons(label);
+    await selectPickerDay(screen.UNSAFE_getByType(DateTimePicker).props, day);
+    await pressButtons('Set date');
+  } else {
+    const openPicker = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation();
+    await pressButtons(label);
+    await selectPickerDay(openPicker.mock.lastCall[0], day);
+    openPicker.mockRestore();
   }
 }
 

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
+import { NativeModules } from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
 
 import { resetFileSystem } from './fakes/expo-file-system';
@@ -13,6 +14,11 @@ jest.mock(
 
 // Reanimated itself runs unmocked, on the JavaScript thread.
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+
+// The date picker library requires its Android modules on import.
+for (const name of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'MaterialTimePicker']) {
+  NativeModules[`RNC${name}`] = { open: jest.fn(), dismiss: jest.fn() };
+}
 
 configure({ asyncUtilTimeout: 10_000 });
 
