@@ -29,7 +29,7 @@ module.exports = {
     {
       displayName: 'node',
       testEnvironment: 'node',
-      testMatch: ['<rootDir>/test/{cases,rules,store,services,server,sync}/**/*.test.ts'],
+      testMatch: ['<rootDir>/test/{cases,config,rules,store,services,server,sync}/**/*.test.ts'],
       moduleNameMapper,
     },
     createPhoneProject('ios'),
