@@ -82,7 +82,7 @@ export function PhotoStrip({ group, itemName, readOnly }: PhotoStripProps): Reac
         </Touchable>
       )}
       {photos.length === 0 ? (
-        <AppText variant="detail" tone="muted" align="center" fill>
+        <AppText variant="detail" tone="muted" fill style={styles.emptyText}>
           No {itemName.toLowerCase()}s yet
         </AppText>
       ) : (
@@ -114,6 +114,7 @@ export function PhotoStrip({ group, itemName, readOnly }: PhotoStripProps): Reac
 }
 
 const useStyles = createStylesHook((palette) => ({
+  emptyText: { marginLeft: space.sm },
   list: { gap: space.sm },
   tile: {
     width: TILE_SIZE,

@@ -67,7 +67,7 @@ export function PhotoViewer({
             onPress={() => onSelect(previousId)}
           />
           <AppText variant="detail" tone="muted" align="center" fill>
-            Added {getDeviceLocale().formatDateTime(photo.takenAt)}
+            {getDeviceLocale().formatDateTime(photo.takenAt)}
           </AppText>
           <IconButton
             icon="chevron-right"

@@ -15,7 +15,7 @@ import { purchasePro } from '@/services/entitlement';
 import { PlanPicker } from './PlanPicker';
 import { UpgradeLayout, type UpgradeLayoutProps } from './UpgradeLayout';
 
-interface ProOfferProps extends Pick<UpgradeLayoutProps, 'heading' | 'message' | 'onBack'> {
+interface ProOfferProps extends Pick<UpgradeLayoutProps, 'message' | 'onBack'> {
   billing: Billing;
 }
 

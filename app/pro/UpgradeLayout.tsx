@@ -11,7 +11,6 @@ import { radius, space } from '@/styles/tokens';
 import { PlanComparison } from './PlanComparison';
 
 export interface UpgradeLayoutProps {
-  heading: string;
   message: string;
   onBack: () => void;
   footer?: ReactNode;
@@ -19,7 +18,6 @@ export interface UpgradeLayoutProps {
 }
 
 export function UpgradeLayout({
-  heading,
   message,
   onBack,
   footer,
@@ -34,7 +32,7 @@ export function UpgradeLayout({
             <Icon name="workspace-premium" size={32} tone="onFill" />
           </View>
           <AppText variant="section" role="heading" align="center">
-            {heading}
+            Upgrade to Pro
           </AppText>
           <AppText tone="muted" align="center">
             {message}

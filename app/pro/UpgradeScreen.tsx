@@ -2,7 +2,10 @@ import type { ReactElement } from 'react';
 
 import type { ScreenProps } from '@/app/navigation/types';
 import { AppButton } from '@/components/buttons/AppButton';
+import { Screen } from '@/components/layout/Screen';
+import { ScrollArea } from '@/components/layout/ScrollArea';
 import { Banner } from '@/components/ui/Banner';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { useServices } from '@/context/services';
 import { useIsPro } from '@/hooks/pro/useIsPro';
 import { FREE_LIMITS, type LimitName } from '@/rules/limits';
@@ -33,17 +36,21 @@ export function UpgradeScreen({ navigation, route }: ScreenProps<'Upgrade'>): Re
 
   if (isPro) {
     return (
-      <UpgradeLayout
-        heading="You have Chalkbid Pro"
-        message="Every limit is lifted. To change or cancel your plan, open Subscriptions in your store account."
-        onBack={navigation.goBack}
-        footer={<AppButton label="Done" onPress={navigation.goBack} />}
-      />
+      <Screen title="Chalkbid Pro" onBack={navigation.goBack}>
+        <ScrollArea>
+          <EmptyState
+            icon="workspace-premium"
+            title="You have Chalkbid Pro"
+            message="Jobs, tools, prices and photos are unlimited, and your PDFs carry only your name. To change or cancel your plan, open Subscriptions in your store account."
+          >
+            <AppButton label="Done" onPress={navigation.goBack} />
+          </EmptyState>
+        </ScrollArea>
+      </Screen>
     );
   }
 
   const layoutProps = {
-    heading: 'Upgrade to Pro',
     message:
       LIMIT_MESSAGES.get(route.params?.limit) ?? 'No limits, and only your name on your PDFs.',
     onBack: navigation.goBack,
