@@ -1,3 +1,4 @@
+import type { ServiceRecord } from '@/models/serviceRecord';
 import type { Tool, ToolStatus } from '@/models/tool';
 import type { ToolEvent } from '@/models/toolEvent';
 
@@ -14,6 +15,15 @@ export function explainDeletionRefusal(tool: Tool): string | null {
   const cause =
     tool.status === 'assigned' ? 'assigned to a job' : `borrowed by ${tool.borrowerName}`;
   return `It is ${cause}. Change its status to Available first.`;
+}
+
+/** True if closing `recordId` makes `tool` Available. `records` are the tool's own. */
+export function isLastOpenService(
+  tool: Tool,
+  recordId: string | undefined,
+  records: readonly ServiceRecord[],
+): boolean {
+  return tool.status === 'in_service' && !records.some(({ id, open }) => open && id !== recordId);
 }
 
 export function describeToolEvent(event: ToolEvent): string {

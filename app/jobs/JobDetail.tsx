@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { JobPhotosSection } from '@/app/photos/JobPhotosSection';
+import { JobToolsSection } from '@/app/tools/JobToolsSection';
 import { IconButton } from '@/components/buttons/IconButton';
 import { Card } from '@/components/layout/Card';
 import { Screen } from '@/components/layout/Screen';
@@ -63,6 +64,7 @@ export function JobDetail({ job, onOpenJob, onBack }: JobDetailProps): ReactElem
         />
         <CustomerSection job={job} />
         <JobEstimatesSection jobId={job.id} />
+        <JobToolsSection job={job} />
         <JobPhotosSection jobId={job.id} />
         {job.notes !== '' && (
           <Section title="Notes" accessory={<StatusPill label="Private" color="grey" />}>

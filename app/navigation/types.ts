@@ -32,6 +32,7 @@ export type StackParams = {
 
   ToolDetail: { toolId: string };
   ToolForm: { toolId?: string } | undefined;
+  ServiceRecordForm: { toolId: string; recordId?: string };
 
   CompanyProfile: undefined;
   DocumentSettings: undefined;

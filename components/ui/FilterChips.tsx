@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 
 import { Touchable } from '@/components/buttons/Touchable';
+import { Inline } from '@/components/layout/Inline';
 import { createStylesHook } from '@/context/theme';
 import { radius, space } from '@/styles/tokens';
 
@@ -11,6 +12,8 @@ interface FilterChipsProps<Value extends string> {
   options: { value: Value; label: string; count?: number }[];
   value: Value;
   onChange: (value: Value) => void;
+  /** Makes the chips fill and wrap in rows instead of scrolling, so that all stay visible. */
+  minChipWidth?: number;
 }
 
 /** A row that scrolls sideways, out to the edges of a container with the standard gutter. */
@@ -18,8 +21,37 @@ export function FilterChips<Value extends string>({
   options,
   value,
   onChange,
+  minChipWidth,
 }: FilterChipsProps<Value>): ReactElement {
   const styles = useStyles();
+  const wraps = minChipWidth !== undefined;
+  const chips = options.map((option) => {
+    const isSelected = option.value === value;
+    return (
+      <Touchable
+        key={option.value}
+        aria-label={[option.label, option.count].join(' ').trim()}
+        isSelected={isSelected}
+        onPress={() => onChange(option.value)}
+        style={[
+          styles.chip,
+          wraps && { flexGrow: 1, minWidth: minChipWidth },
+          isSelected && styles.selectedChip,
+        ]}
+      >
+        <AppText variant="label" tone={isSelected ? 'onFill' : 'text'}>
+          {option.label}
+        </AppText>
+        {option.count !== undefined && (
+          <AppText variant="detail" tone={isSelected ? 'onFill' : 'muted'}>
+            {option.count}
+          </AppText>
+        )}
+      </Touchable>
+    );
+  });
+
+  if (wraps) return <Inline wrap>{chips}</Inline>;
   return (
     <ScrollView
       horizontal
@@ -28,27 +60,7 @@ export function FilterChips<Value extends string>({
       style={styles.scroller}
       contentContainerStyle={styles.row}
     >
-      {options.map((option) => {
-        const isSelected = option.value === value;
-        return (
-          <Touchable
-            key={option.value}
-            aria-label={[option.label, option.count].join(' ').trim()}
-            isSelected={isSelected}
-            onPress={() => onChange(option.value)}
-            style={[styles.chip, isSelected && styles.selectedChip]}
-          >
-            <AppText variant="label" tone={isSelected ? 'onFill' : 'text'}>
-              {option.label}
-            </AppText>
-            {option.count !== undefined && (
-              <AppText variant="detail" tone={isSelected ? 'onFill' : 'muted'}>
-                {option.count}
-              </AppText>
-            )}
-          </Touchable>
-        );
-      })}
+      {chips}
     </ScrollView>
   );
 }
@@ -59,6 +71,7 @@ const useStyles = createStylesHook((palette) => ({
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: space.sm,
     paddingHorizontal: space.lg,
     borderRadius: radius.pill,

@@ -1,5 +1,8 @@
 import type { ServiceDetails, ServiceRecord } from '@/models/serviceRecord';
+import type { Tool } from '@/models/tool';
+import { isLastOpenService } from '@/rules/toolStatus';
 import type { LocalStore } from '@/store/localStore';
+import { selectRows } from '@/store/selectors';
 import type { RowPatch, StoreTransaction } from '@/store/StoreTransaction';
 import { convertToDay } from '@/utils/days';
 
@@ -12,19 +15,23 @@ export function compareServiceRecords(left: ServiceRecord, right: ServiceRecord)
   return right.updatedAt - left.updatedAt;
 }
 
-async function listOpenRecords(
-  transaction: StoreTransaction,
-  toolId: string,
-): Promise<ServiceRecord[]> {
-  const records = await transaction.listRows('serviceRecords');
-  return records.filter((record) => record.toolId === toolId && record.open);
+/**
+ * Reads memory, which is much faster than scanning the table. Inside a commit, `store.state`
+ * holds the rows as they were before it.
+ */
+function listOpenRecords(store: LocalStore, toolId: string): ServiceRecord[] {
+  const records = selectRows(store.state.getState(), 'serviceRecords');
+  return records.filter((record) => record.open && record.toolId === toolId);
 }
 
-/** Makes the tool Available if it is in service and has no open record left. */
-async function releaseServicedTool(transaction: StoreTransaction, toolId: string): Promise<void> {
-  const tool = await transaction.getRow('tools', toolId);
-  if (tool?.status !== 'in_service' || tool.deleted) return;
-  if ((await listOpenRecords(transaction, toolId)).length > 0) return;
+/** Makes `tool` Available if it is in service and has no open record besides `recordId`. */
+async function releaseServicedTool(
+  store: LocalStore,
+  transaction: StoreTransaction,
+  tool: Tool,
+  recordId: string,
+): Promise<void> {
+  if (!isLastOpenService(tool, recordId, listOpenRecords(store, tool.id))) return;
   await changeToolStatus(transaction, tool, { status: 'available' });
 }
 
@@ -33,7 +40,7 @@ export function startService(store: LocalStore, toolId: string): Promise<Service
   return store.commit(async (transaction) => {
     const tool = await transaction.requireRow('tools', toolId);
     await changeToolStatus(transaction, tool, { status: 'in_service' });
-    const [openRecord] = (await listOpenRecords(transaction, toolId)).sort(compareServiceRecords);
+    const [openRecord] = listOpenRecords(store, toolId).sort(compareServiceRecords);
     if (openRecord) return openRecord;
     return transaction.insertRow('serviceRecords', {
       toolId,
@@ -47,14 +54,16 @@ export function startService(store: LocalStore, toolId: string): Promise<Service
   });
 }
 
-/** Never changes the tool's status. */
+/** A closed record leaves the status alone, unless the tool is in service with no open record. */
 export function createServiceRecord(
   store: LocalStore,
   fields: ServiceDetails & { open: boolean },
 ): Promise<ServiceRecord> {
   return store.commit(async (transaction) => {
-    await transaction.requireRow('tools', fields.toolId);
-    return transaction.insertRow('serviceRecords', fields);
+    const tool = await transaction.requireRow('tools', fields.toolId);
+    const record = await transaction.insertRow('serviceRecords', fields);
+    if (!record.open) await releaseServicedTool(store, transaction, tool, record.id);
+    return record;
   });
 }
 
@@ -66,9 +75,15 @@ export function updateServiceRecord(
 ): Promise<void> {
   return store.commit(async (transaction) => {
     const previous = await transaction.requireRow('serviceRecords', recordId);
-    await transaction.requireRow('tools', patch.toolId ?? previous.toolId);
-    await transaction.updateRow('serviceRecords', recordId, patch);
-    if (previous.open) await releaseServicedTool(transaction, previous.toolId);
+    const tool = await transaction.requireRow('tools', previous.toolId);
+    const nextTool = await transaction.requireRow('tools', patch.toolId ?? tool.id);
+    const updated = await transaction.updateRow('serviceRecords', recordId, patch);
+    if (!previous.open) return;
+
+    if (nextTool.id !== tool.id) await releaseServicedTool(store, transaction, tool, recordId);
+    if (!updated.open || updated.deleted) {
+      await releaseServicedTool(store, transaction, nextTool, recordId);
+    }
   });
 }
 

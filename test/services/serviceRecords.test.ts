@@ -71,6 +71,14 @@ test.each([
   expect(await readHistory(store)).toHaveLength(1);
 });
 
+test('Done on a new record frees a tool that is in service with no open record', async () => {
+  await store.commit((transaction) =>
+    transaction.updateRow('tools', 'saw', { status: 'in_service' }),
+  );
+  await createServiceRecord(store, buildServiceRecord('saw', { open: false }));
+  expect(getSaw(store).status).toBe('available');
+});
+
 test('deleting the only open record makes the tool Available', async () => {
   const record = await startService(store, 'saw');
   await deleteServiceRecord(store, record.id);
