@@ -117,7 +117,7 @@ const SPANISH: Wording = {
   lineNumber: 'N.º',
   description: 'Descripción',
   quantity: 'Cantidad',
-  unitPrice: 'Precio unitario',
+  unitPrice: 'Precio unit.',
   amount: 'Importe',
   lineTypes: { labor: 'Mano de obra', material: 'Material' },
   optionalLine: 'Opcional, no incluido en el total',

@@ -1,5 +1,5 @@
 import type { Column } from '../text/typesetter';
-import type { DocumentLogo } from '../types';
+import type { DocumentLogo, Size, TextStyle } from '../types';
 import {
   createDivider,
   createSpacer,
@@ -12,34 +12,56 @@ import { takeLeft, takeRight } from './columns';
 import { layoutContactDetails } from './contactDetails';
 import type { LayoutContext } from './context';
 import { layoutLabeledValue, measureLabeledValue } from './labeledValue';
-import { BLOCK_GAP, TEXT_STYLES } from './theme';
+import { BLOCK_GAP, COLUMN_GAP, TEXT_STYLES } from './theme';
 
 const TITLE_COLUMN_WIDTH = 200;
 const MIN_TITLE_FONT_SIZE = 16;
 const MAX_LOGO_WIDTH = 220;
-const MAX_LOGO_HEIGHT = 72;
+const MAX_LOGO_HEIGHT = 76;
 /** Limiting the area gives wide, square and tall logos a similar visual weight. */
-const MAX_LOGO_AREA = 4800;
+const MAX_LOGO_AREA = 5400;
+/** A logo up to this wide stands beside the company's details, and a wider one above them. */
+const MAX_SIDE_LOGO_WIDTH = 90;
 
-function layoutLogo(logo: DocumentLogo, { x }: Column): Block {
+function calculateLogoSize({ width, height }: DocumentLogo): Size {
   const scale = Math.min(
-    MAX_LOGO_WIDTH / logo.width,
-    MAX_LOGO_HEIGHT / logo.height,
-    Math.sqrt(MAX_LOGO_AREA / (logo.width * logo.height)),
+    MAX_LOGO_WIDTH / width,
+    MAX_LOGO_HEIGHT / height,
+    Math.sqrt(MAX_LOGO_AREA / (width * height)),
   );
-  const width = logo.width * scale;
-  const height = logo.height * scale;
-  return { items: [{ kind: 'image', x, y: 0, width, height, dataUri: logo.dataUri }], height };
+  return { width: width * scale, height: height * scale };
+}
+
+function layoutCompanyText(context: LayoutContext, nameStyle: TextStyle, column: Column): Block {
+  const { company } = context.document;
+  return stackBlocks([
+    context.typesetter.layoutText(company.name, nameStyle, column),
+    layoutContactDetails(context, company, column),
+  ]);
 }
 
 function layoutCompany(context: LayoutContext, logo: DocumentLogo | null, column: Column): Block {
-  const { company } = context.document;
-  const nameStyle = logo ? TEXT_STYLES.name : TEXT_STYLES.letterhead;
-  return stackBlocks([
-    ...(logo ? [layoutLogo(logo, column)] : []),
-    padBlock(context.typesetter.layoutText(company.name, nameStyle, column), 7, 1),
-    layoutContactDetails(context, company, column),
-  ]);
+  // The padding puts the name on the title's baseline.
+  if (!logo) return padBlock(layoutCompanyText(context, TEXT_STYLES.letterhead, column), 7, 0);
+
+  const { width, height } = calculateLogoSize(logo);
+  const image: Block = {
+    items: [{ kind: 'image', x: column.x, y: 0, width, height, dataUri: logo.dataUri }],
+    height,
+  };
+  if (width > MAX_SIDE_LOGO_WIDTH) {
+    return stackBlocks([
+      image,
+      createSpacer(9),
+      layoutCompanyText(context, TEXT_STYLES.name, column),
+    ]);
+  }
+  const sideColumn: Column = {
+    ...takeRight(column, column.width - width - COLUMN_GAP),
+    align: 'left',
+  };
+  const text = layoutCompanyText(context, TEXT_STYLES.name, sideColumn);
+  return joinColumns([image, padBlock(text, Math.max(0, height - text.height) / 2, 0)]);
 }
 
 function layoutDates({ document, locale, typesetter }: LayoutContext, column: Column): Block {

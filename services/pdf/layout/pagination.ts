@@ -14,6 +14,11 @@ export interface FlowBlock extends Block {
 const MIN_FRAGMENT_HEIGHT = 40;
 const HEIGHT_TOLERANCE = 1e-6;
 
+/** The height that a new page has for `block`, under its heading. */
+export function getEmptyPageHeight(block: FlowBlock, pageHeight: number): number {
+  return pageHeight - (block.pageHeading?.height ?? 0);
+}
+
 function findSplitY(block: Block, availableHeight: number, emptyPageHeight: number): number {
   const { tailTop = block.height } = block;
   const canKeepTail = block.height - tailTop <= emptyPageHeight - MIN_FRAGMENT_HEIGHT;
@@ -71,7 +76,7 @@ export function paginateBlocks(blocks: readonly FlowBlock[], pageHeight: number)
   }
 
   for (let block of blocks) {
-    const emptyPageHeight = pageHeight - (block.pageHeading?.height ?? 0);
+    const emptyPageHeight = getEmptyPageHeight(block, pageHeight);
     while (block.height > pageHeight - getBlockTop(block)) {
       const splitY = findSplitY(block, pageHeight - getBlockTop(block), emptyPageHeight);
       const maySplit = block.isBreakable || block.height > emptyPageHeight;

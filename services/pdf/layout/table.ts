@@ -9,6 +9,7 @@ import {
 import { insetColumn } from './columns';
 import type { LayoutContext } from './context';
 import { layoutLabeledValue } from './labeledValue';
+import type { FlowBlock } from './pagination';
 import { calculateTableColumns, type TableColumns } from './tableColumns';
 import {
   createTableContent,
@@ -16,8 +17,7 @@ import {
   type TableRow,
   type TableSection,
 } from './tableContent';
-import { CELL_PADDING, TEXT_STYLES } from './theme';
-import type { FlowBlock } from './pagination';
+import { BLOCK_GAP, CELL_PADDING, TEXT_STYLES } from './theme';
 
 /** A row that splits carries at least this many lines of its description to its last page. */
 const MIN_TAIL_LINE_COUNT = 2;
@@ -112,5 +112,7 @@ export function layoutTable(context: LayoutContext): FlowBlock[] {
   const table = createTableContent(context);
   const columns = calculateTableColumns(context, table);
   const headings = layoutColumnHeadings(context, columns, table.headings);
-  return table.sections.flatMap((section) => layoutSection(context, columns, headings, section));
+  return table.sections
+    .flatMap((section) => layoutSection(context, columns, headings, section))
+    .map((row, index) => (index === 0 ? { ...row, marginTop: BLOCK_GAP } : row));
 }

@@ -3,6 +3,7 @@ import type { Cents } from '@/models/fields';
 import { calculateLineTotal } from '@/rules/money';
 import { calculateSubtotal, resolveLineTaxPct } from '@/rules/totals';
 
+import { removeLineBreaks } from '../text/wrap';
 import type { LayoutContext } from './context';
 
 export type FigureName = 'quantity' | 'unitPrice' | 'taxRate' | 'amount';
@@ -62,7 +63,7 @@ export function createTableContent(context: LayoutContext): TableContent {
     headings: { lineNumber, description, quantity, unitPrice, taxRate: taxLabel, amount },
     figureNames: selectFigureNames(context),
     sections: groups.map((group) => ({
-      title: group.title || (groups.length > 1 ? wording.untitledSection : ''),
+      title: removeLineBreaks(group.title) || (groups.length > 1 ? wording.untitledSection : ''),
       rows: group.lines.map((line) => createRow(context, line, ++lineCount)),
       subtotal: calculateSubtotal(group.lines),
     })),

@@ -6,6 +6,6 @@ declare module 'pdfkit/output' {
 
 declare namespace PDFKit.Mixins {
   interface PDFFont {
-    registerFont(name: string, font: ReturnType<typeof import('fontkit').create>): this;
+    registerFont(name: string, font: import('fontkit').Font): this;
   }
 }

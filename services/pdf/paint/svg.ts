@@ -1,7 +1,7 @@
 import { CSS_FONT_WEIGHTS } from '@/device/documentFonts/types';
 
 import type { Box, PageItem, Size, TextItem } from '../types';
-import { getBaselineY } from './baseline';
+import { canStretchText, getBaselineY } from './textGeometry';
 
 type Attributes = Record<string, string | number>;
 
@@ -20,7 +20,8 @@ function renderElement(tag: string, attributes: Attributes, innerHtml = ''): str
   return `${html}>${innerHtml}</${tag}>`;
 }
 
-function getTextPlacement({ x, width, align, direction, isFallback, text }: TextItem): Attributes {
+function getTextPlacement(item: TextItem): Attributes {
+  const { x, width, align, direction, isFallback } = item;
   if (!isFallback) return align === 'left' ? { x } : { x: x + width, 'text-anchor': 'end' };
   return {
     // Only the middle anchor means the same in both directions.
@@ -28,8 +29,7 @@ function getTextPlacement({ x, width, align, direction, isFallback, text }: Text
     'text-anchor': 'middle',
     direction,
     textLength: width,
-    // A single symbol such as ⌀ keeps its shape.
-    lengthAdjust: text.length > 1 ? 'spacingAndGlyphs' : 'spacing',
+    lengthAdjust: canStretchText(item) ? 'spacingAndGlyphs' : 'spacing',
   };
 }
 

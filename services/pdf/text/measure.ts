@@ -8,6 +8,8 @@ const GRAPHEME =
 const FALLBACK_WIDTHS: [script: RegExp, width: number][] = [
   [/[\u0590-\u05FF]/, 0.54], // Hebrew
   [/[\u0600-\u08FF]/, 0.47], // Arabic
+  [/[\u0530-\u058F\u10A0-\u10FF]/, 0.62], // Armenian and Georgian
+  [/[\u0B80-\u0DFF]/, 1.1], // Tamil to Sinhala
   [/[\u0E00-\u0EFF]/, 0.58], // Thai and Lao
   [/[\u2600-\u27BF\uFE0F\u{1F000}-\u{1FAFF}]/u, 1.25], // Emoji
   [/[\u2E80-\uD7FF\uF900-\uFAFF\uFF00-\uFF60\u{20000}-\u{3FFFF}]/u, 1], // CJK

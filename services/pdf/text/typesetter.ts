@@ -42,12 +42,13 @@ export class Typesetter {
     if (text === '') return { items, height: 0 };
 
     const { fontSize, lineHeight: height } = style;
-    const { align } = column;
     const widths = this.metrics[style.weight];
     let y = 0;
     for (const paragraph of splitParagraphs(text)) {
       const direction = detectDirection(paragraph);
-      for (const line of wrapParagraph(paragraph, column.width / fontSize, widths)) {
+      const lines = wrapParagraph(paragraph, column.width / fontSize, widths);
+      const align = direction === 'rtl' && lines.length > 1 ? 'right' : column.align;
+      for (const line of lines) {
         let x = column.x;
         if (align === 'right') x += column.width - measureText(line, widths) * fontSize;
         for (const run of splitRuns(line, direction, widths)) {

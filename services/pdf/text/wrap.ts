@@ -8,6 +8,11 @@ const WORD_WITH_LEADING_SPACES = / *[^ ]+/g;
 /** Absorbs floating-point error when a column is exactly as wide as its text. */
 const WIDTH_TOLERANCE = 1e-6;
 
+/** For text that repeats on every page, where a pasted line break would use up the page. */
+export function removeLineBreaks(text: string): string {
+  return text.split(LINE_BREAK).join(' ');
+}
+
 /** Splits `text` into printable paragraphs. Blank lines in a row collapse, so none fills a page. */
 export function splitParagraphs(text: string): string[] {
   return text
