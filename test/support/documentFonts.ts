@@ -1,7 +1,7 @@
 // The shipped fonts, read with Node for tests of the layout and the HTML painter.
 import { readFileSync } from 'node:fs';
 
-import { readAdvanceWidths } from '../../services/pdf/text/fontMetrics';
+import { readAdvanceWidths } from '@/services/pdf/text/fontMetrics';
 
 function readFont(variant) {
   const bytes = readFileSync(

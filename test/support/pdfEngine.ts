@@ -1,4 +1,4 @@
-// Runs the browser build of services/pdf on an empty page, without the app's screens.
+// Runs the browser build of services/pdf and device/share on an empty page.
 import path from 'node:path';
 
 import { build } from 'esbuild';
@@ -8,7 +8,10 @@ let bundle;
 
 async function bundleEngine() {
   const { outputFiles } = await build({
-    entryPoints: [path.join(__dirname, '../../services/pdf/index.ts')],
+    stdin: {
+      contents: "export * from './services/pdf'; export * from './device/share';",
+      resolveDir: path.join(__dirname, '../..'),
+    },
     bundle: true,
     write: false,
     globalName: 'pdfEngine',

@@ -5,6 +5,8 @@ import 'react-native-gesture-handler/jestSetup';
 
 import { resetFileSystem } from './fakes/expo-file-system';
 import { keychain } from './fakes/expo-secure-store';
+import { resetPrinter } from './fakes/expo-print';
+import { resetSharing } from './fakes/expo-sharing';
 import { resetDatabases } from './fakes/expo-sqlite';
 
 jest.mock(
@@ -14,6 +16,13 @@ jest.mock(
 
 // Reanimated itself runs unmocked, on the JavaScript thread.
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+// The PDF layout measures the real fonts, which the expo-asset fake reads from these paths.
+jest.mock('@expo-google-fonts/noto-sans/400Regular/NotoSans_400Regular.ttf', () =>
+  require.resolve('@expo-google-fonts/noto-sans/400Regular/NotoSans_400Regular.ttf'),
+);
+jest.mock('@expo-google-fonts/noto-sans/600SemiBold/NotoSans_600SemiBold.ttf', () =>
+  require.resolve('@expo-google-fonts/noto-sans/600SemiBold/NotoSans_600SemiBold.ttf'),
+);
 
 // The date picker library requires its Android modules on import.
 for (const name of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'MaterialTimePicker']) {
@@ -26,5 +35,7 @@ beforeEach(async () => {
   keychain.clear();
   resetDatabases();
   resetFileSystem();
+  resetPrinter();
+  resetSharing();
   await AsyncStorage.clear();
 });
