@@ -1,15 +1,7 @@
 import { Asset } from 'expo-asset';
 
+import { readAsDataUri } from '../dataUri';
 import type { FontFile } from './types';
-
-function readAsDataUri(blob: Blob): Promise<string> {
-  return new Promise((resolve, reject) => {
-    const reader = new FileReader();
-    reader.onload = () => resolve(reader.result as string);
-    reader.onerror = () => reject(reader.error);
-    reader.readAsDataURL(blob);
-  });
-}
 
 export async function readFontAsset(assetModule: number): Promise<FontFile> {
   const { uri } = Asset.fromModule(assetModule);

@@ -16,6 +16,7 @@ jest.mock(
 
 // Reanimated itself runs unmocked, on the JavaScript thread.
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+
 // The PDF layout measures the real fonts, which the expo-asset fake reads from these paths.
 jest.mock('@expo-google-fonts/noto-sans/400Regular/NotoSans_400Regular.ttf', () =>
   require.resolve('@expo-google-fonts/noto-sans/400Regular/NotoSans_400Regular.ttf'),

@@ -22,7 +22,7 @@ export function stackBlocks(blocks: readonly Block[]): Block {
   const stack: Block = { items: [], height: 0 };
   for (const block of blocks) {
     stack.items.push(...shiftItems(block.items, stack.height));
-    if (block.tailTop !== undefined) stack.tailTop = stack.height + block.tailTop;
+    if (block.tailTop !== undefined) stack.tailTop ??= stack.height + block.tailTop;
     stack.height += block.height;
   }
   return stack;
