@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { DOCUMENT_LANGUAGES, PAPER_SIZES } from '@/models/company';
 import { MAX_PERCENT, MAX_PRICE, MAX_QUANTITY, MIN_QUANTITY } from '@/models/fields';
