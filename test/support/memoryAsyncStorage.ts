@@ -1,0 +1,8 @@
+// AsyncStorage for scripts that run outside Jest, which the package's own mock requires.
+const items = new Map();
+
+export default {
+  getItem: async (key) => items.get(key) ?? null,
+  setItem: async (key, value) => void items.set(key, value),
+  removeItem: async (key) => void items.delete(key),
+};
