@@ -17,6 +17,27 @@ export const MAX_ROW_LENGTH = 5_000_000;
 export const MAX_REQUEST_BYTES = 16_000_000;
 export const RESERVED_NUMBER_COUNT = 10;
 
+/**
+ * The order in which rows are pushed and stored. Children go first, so that no device sees a new
+ * or deleted parent without them. Dismissals go before the rows whose conflicts they settled.
+ */
+export const WRITE_ORDER: TableName[] = [
+  'replacedVersions',
+  'media',
+  'company',
+  'priceItems',
+  'estimateSections',
+  'estimateLines',
+  'sentVersions',
+  'estimates',
+  'toolEvents',
+  'serviceRecords',
+  'toolPhotos',
+  'tools',
+  'jobPhotos',
+  'jobs',
+];
+
 const versionSchema = createIntegerSchema(0, Number.MAX_SAFE_INTEGER);
 const tableNameSchema = z.enum(TABLE_NAMES);
 

@@ -5,8 +5,7 @@ import { getLastEditTime } from '@/rules/merge';
 import type { StoreReader } from './StoreReader';
 
 /** The tables whose deleted rows hide other rows. */
-export const PARENT_TABLES = ['estimates', 'jobs', 'tools'] as const;
-export type ParentTable = (typeof PARENT_TABLES)[number];
+export type ParentTable = keyof typeof CHILD_TABLES;
 
 export interface ParentKey {
   table: ParentTable;

@@ -1,10 +1,11 @@
-import { MAX_PAGE_LENGTH, MAX_ROW_LENGTH, type Refusal, type RowsByTable } from '@/models/sync';
-import { TABLE_NAMES } from '@/models/tables';
-import { isParentTable, PARENT_TABLES } from '@/store/childrenDigest';
+import {
+  MAX_PAGE_LENGTH,
+  MAX_ROW_LENGTH,
+  WRITE_ORDER,
+  type Refusal,
+  type RowsByTable,
+} from '@/models/sync';
 import type { StoreReader } from '@/store/StoreReader';
-
-/** Children go first, so that no device sees a new or deleted parent without them. */
-const PUSH_ORDER = [...TABLE_NAMES.filter((table) => !isParentTable(table)), ...PARENT_TABLES];
 
 export interface PushPage {
   rows: RowsByTable;
@@ -24,7 +25,7 @@ export async function readPushPage(
   let rowCount = 0;
   let pageLength = 0;
 
-  for (const table of PUSH_ORDER) {
+  for (const table of WRITE_ORDER) {
     const skippedIds = new Set(skipped.filter((key) => key.table === table).map((key) => key.id));
     const limit = pageSize - rowCount + skippedIds.size + 1;
     for (const { row } of await reader.listDirtyEntries(table, '', limit)) {

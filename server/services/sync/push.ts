@@ -1,6 +1,6 @@
 import { idSchema } from '@/models/fields';
-import { MAX_ROW_LENGTH, type Refusal, type RowsByTable } from '@/models/sync';
-import { TABLE_NAMES, TABLE_SCHEMAS, type Row, type TableName } from '@/models/tables';
+import { MAX_ROW_LENGTH, WRITE_ORDER, type Refusal, type RowsByTable } from '@/models/sync';
+import { TABLE_SCHEMAS, type Row, type TableName } from '@/models/tables';
 import { isSameVersion, mergeRow } from '@/rules/merge';
 
 import { selectRowsById, upsertRows, type AccountTransaction } from './rowQueries';
@@ -109,8 +109,7 @@ export async function pushRows(
   counters: AccountCounters,
 ): Promise<PushResult> {
   const result: PushResult = { ...counters, rows: {}, refusals: [] };
-  // Replaced versions go first: a replayed conflict must find its dismissal already stored.
-  for (const table of new Set(['replacedVersions' as const, ...TABLE_NAMES])) {
+  for (const table of WRITE_ORDER) {
     const pushedRows = rows[table] ?? [];
     if (pushedRows.length > 0) await pushTable(transaction, table, pushedRows, result);
   }
