@@ -40,10 +40,13 @@ function isNumberTaken(sequenceNumber: number, account: EstimateNumbering): bool
   return sequenceNumber < account.nextEstimateNo && !account.reserved.includes(sequenceNumber);
 }
 
-/**
- * Returns the guest's estimates as they enter the account, and the joint counter. An estimate that
- * the account already has, from an interrupted attempt, keeps the number it got then.
- */
+/** A copy left by an interrupted attempt keeps its number, unless only the guest's has been sent. */
+function chooseNumberSource(estimate: Estimate, accountCopy: Estimate | undefined): Estimate {
+  const isSentByGuestOnly = estimate.sentAt !== null && accountCopy?.sentAt === null;
+  return accountCopy && !isSentByGuestOnly ? accountCopy : estimate;
+}
+
+/** Returns the guest's estimates as they enter the account, and the joint counter. */
 export function renumberGuestEstimates(
   account: NumberedEstimates,
   guest: NumberedEstimates,
@@ -58,7 +61,7 @@ export function renumberGuestEstimates(
 
   for (const estimate of [...guest.estimates].sort((a, b) => a.sequenceNumber - b.sequenceNumber)) {
     const accountEstimate = accountEstimates.get(estimate.id);
-    let { number, sequenceNumber } = accountEstimate ?? estimate;
+    let { number, sequenceNumber } = chooseNumberSource(estimate, accountEstimate);
     if (
       !accountEstimate &&
       canRenumber(estimate) &&

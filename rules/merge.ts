@@ -1,9 +1,11 @@
 import type { Timestamp } from '@/models/fields';
 import type { EditableRow, ReplacedVersion } from '@/models/replacedVersion';
-import type { RowMetadata } from '@/models/row';
+import { rowMetadataSchema, type RowMetadata } from '@/models/row';
 import type { Row, RowFields, TableName } from '@/models/tables';
 
 import { hashText } from './hash';
+
+const METADATA_FIELDS = new Set(Object.keys(rowMetadataSchema.shape));
 
 export interface MergeResult {
   /** One of the two rows passed in. */
@@ -33,10 +35,8 @@ function isEqualJson(a: unknown, b: unknown): boolean {
 
 /** The names of the fields, metadata aside, whose values differ between two versions of a row. */
 export function listDifferingFields(a: Row, b: Row): string[] {
-  const otherFields: Record<string, unknown> = b;
-  return Object.entries(extractFields(a))
-    .filter(([name, value]) => !isEqualJson(value, otherFields[name]))
-    .map(([name]) => name);
+  const names = Object.keys(a) as (keyof Row)[];
+  return names.filter((name) => !METADATA_FIELDS.has(name) && !isEqualJson(a[name], b[name]));
 }
 
 export function hasSameContent(a: Row, b: Row): boolean {

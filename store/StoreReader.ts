@@ -50,12 +50,8 @@ export class StoreReader {
     return (await this.records.listChildren(table, parentId)).map(decodeEntry<T>);
   }
 
-  async listDirtyEntries<T extends TableName>(
-    table: T,
-    afterId: string,
-    limit: number,
-  ): Promise<RowEntry<T>[]> {
-    return (await this.records.listDirty(table, afterId, limit)).map(decodeEntry<T>);
+  async listDirtyEntries<T extends TableName>(table: T, limit: number): Promise<RowEntry<T>[]> {
+    return (await this.records.listDirty(table, limit)).map(decodeEntry<T>);
   }
 
   countDirtyEntries(table: TableName): Promise<number> {

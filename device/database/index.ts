@@ -19,7 +19,8 @@ const SCHEMA_SQL = `
     PRIMARY KEY (table_name, id)
   );
   CREATE INDEX IF NOT EXISTS records_by_parent ON records (table_name, parent_id);
-  CREATE INDEX IF NOT EXISTS dirty_records ON records (table_name, dirty, id) WHERE dirty = 1;
+  CREATE INDEX IF NOT EXISTS dirty_records ON records (table_name, dirty, parent_id, id)
+    WHERE dirty = 1;
 `;
 
 type SqlRecord = Omit<StoredRecord, 'table' | 'dirty'> & { dirty: number };
@@ -42,8 +43,8 @@ function createRecordTransaction(sqlite: SQLiteDatabase): RecordTransaction {
       selectRecords(table, 'AND id IN (SELECT value FROM json_each(?))', JSON.stringify(ids)),
     listTable: (table) => selectRecords(table, ''),
     listChildren: (table, parentId) => selectRecords(table, 'AND parent_id = ?', parentId),
-    listDirty: (table, afterId, limit) =>
-      selectRecords(table, 'AND dirty = 1 AND id > ? ORDER BY id LIMIT ?', afterId, limit),
+    listDirty: (table, limit) =>
+      selectRecords(table, 'AND dirty = 1 ORDER BY parent_id, id LIMIT ?', limit),
     async countDirty(table) {
       const [result] = await sqlite.getAllAsync<{ count: number }>(
         'SELECT count(*) AS count FROM records WHERE table_name = ? AND dirty = 1',

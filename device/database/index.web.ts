@@ -27,8 +27,8 @@ function createKey(table: string, id: string): string {
   return `${table}/${id}`;
 }
 
-function createTableRange(table: string, afterId: string = ''): IDBKeyRange {
-  return IDBKeyRange.bound(createKey(table, afterId), createKey(table, '\uffff'), true);
+function createTableRange(table: string): IDBKeyRange {
+  return IDBKeyRange.bound(createKey(table, ''), createKey(table, '\uffff'));
 }
 
 export function encodeRecord({ table, id, parentId, dirty, json }: StoredRecord): IndexedRecord {
@@ -36,7 +36,7 @@ export function encodeRecord({ table, id, parentId, dirty, json }: StoredRecord)
     id,
     json,
     ...(parentId !== null && { parentKey: createKey(table, parentId) }),
-    ...(dirty && { dirtyKey: createKey(table, id) }),
+    ...(dirty && { dirtyKey: createKey(table, `${parentId ?? ''}/${id}`) }),
   };
 }
 
@@ -67,8 +67,8 @@ function createRecordTransaction(store: ObjectStore, writtenKeys: RecordKey[]): 
         await store.index('parentKey').getAll(createKey(table, parentId)),
       );
     },
-    async listDirty(table, afterId, limit) {
-      const range = createTableRange(table, afterId);
+    async listDirty(table, limit) {
+      const range = createTableRange(table);
       return decodeRecords(table, await store.index('dirtyKey').getAll(range, limit));
     },
     countDirty: (table) => store.index('dirtyKey').count(createTableRange(table)),

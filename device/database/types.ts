@@ -16,8 +16,8 @@ export interface RecordTransaction {
   getRecords(table: string, ids: readonly string[]): Promise<StoredRecord[]>;
   listTable(table: string): Promise<StoredRecord[]>;
   listChildren(table: string, parentId: string): Promise<StoredRecord[]>;
-  /** Up to `limit` dirty records whose id is greater than `afterId`, in id order. */
-  listDirty(table: string, afterId: string, limit: number): Promise<StoredRecord[]>;
+  /** Up to `limit` dirty records, by parent, so that a page of lines spans few estimates. */
+  listDirty(table: string, limit: number): Promise<StoredRecord[]>;
   countDirty(table: string): Promise<number>;
   putRecords(records: readonly StoredRecord[]): Promise<void>;
   deleteRecord(key: RecordKey): Promise<void>;

@@ -21,14 +21,12 @@ import type { HttpClient } from '../api/httpClient';
 import { keepReplacedVersion } from './replacedVersions';
 import { syncStore } from './syncStore';
 
-/** Makes the files of `media` available to the target store. It may be called again after a crash. */
-export type CopyMediaFiles = (media: Row<'media'>[]) => Promise<void>;
-
 export interface CopyWorkOptions {
   guestStore: LocalStore;
   /** Authenticated as the account of the account's store. */
   client: HttpClient;
-  copyMediaFiles: CopyMediaFiles;
+  /** Copies the source store's files to the target store. It is called again after a crash. */
+  copyMediaFiles: () => Promise<void>;
 }
 
 interface Work {
@@ -123,7 +121,7 @@ export async function copyGuestWorkToAccount(
 ): Promise<Renumbering[]> {
   await syncStore(accountStore, client);
   const { rows, numbering } = await readWork(guestStore);
-  await copyMediaFiles(rows.media.filter((row) => !row.deleted));
+  await copyMediaFiles();
 
   return accountStore.commit(async (transaction) => {
     await mergeCompany(transaction, rows.company[0], 'guest');
@@ -150,7 +148,7 @@ export async function copyAccountWorkToGuest(
 ): Promise<void> {
   await syncStore(accountStore, client);
   const { rows, numbering } = await readWork(accountStore);
-  await copyMediaFiles(rows.media.filter((row) => !row.deleted));
+  await copyMediaFiles();
 
   await guestStore.commit(async (transaction) => {
     await mergeCompany(transaction, rows.company[0], 'account');

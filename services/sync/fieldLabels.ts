@@ -1,4 +1,6 @@
 import { getDeviceLocale } from '@/device/locale';
+import { JOB_STATUS_LABELS } from '@/rules/jobStages';
+import { TOOL_STATUS_LABELS } from '@/rules/toolStatus';
 
 type ValueKind = 'text' | 'choice' | 'money' | 'percent' | 'quantity' | 'day' | 'opaque';
 
@@ -87,15 +89,15 @@ const FIELDS = new Map(
   ),
 );
 
-const IRREGULAR_CHOICES: Record<string, string> = {
-  paid_archived: 'Paid and archived',
+const CHOICE_LABELS: Record<string, string> = {
+  ...JOB_STATUS_LABELS,
+  ...TOOL_STATUS_LABELS,
   vat: 'VAT',
   gst: 'GST',
 };
 
 function formatChoice(choice: string): string {
-  const words = choice.replaceAll('_', ' ');
-  return IRREGULAR_CHOICES[choice] ?? words.charAt(0).toUpperCase() + words.slice(1);
+  return CHOICE_LABELS[choice] ?? choice.charAt(0).toUpperCase() + choice.slice(1);
 }
 
 /** Returns null for an internal field. */

@@ -28,7 +28,7 @@ export async function readPushPage(
   for (const table of WRITE_ORDER) {
     const skippedIds = new Set(skipped.filter((key) => key.table === table).map((key) => key.id));
     const limit = pageSize - rowCount + skippedIds.size + 1;
-    for (const { row } of await reader.listDirtyEntries(table, '', limit)) {
+    for (const { row } of await reader.listDirtyEntries(table, limit)) {
       if (skippedIds.has(row.id)) continue;
       const rowLength = JSON.stringify(row).length;
       const isOverLength = rowCount > 0 && pageLength + rowLength > MAX_PAGE_LENGTH;

@@ -3,6 +3,7 @@ import type { Row, TableName } from '@/models/tables';
 import type { Tool } from '@/models/tool';
 import { UserError } from '@/models/userError';
 import { extractFields } from '@/rules/merge';
+import { explainDeletionRefusal } from '@/rules/toolStatus';
 import { getParentKey } from '@/store/childrenDigest';
 import { getAffectedEstimateId } from '@/store/estimateSummary';
 import type { LocalStore } from '@/store/localStore';
@@ -93,9 +94,8 @@ async function restoreFields(transaction: StoreTransaction, loser: EditableRow):
 
 async function repeatDeletion(transaction: StoreTransaction, current: EditableRow): Promise<void> {
   const { table, row } = current;
-  if (table === 'tools' && (row.status === 'assigned' || row.status === 'borrowed')) {
-    throw new UserError('Return this tool to Available before deleting it.');
-  }
+  const refusal = table === 'tools' ? explainDeletionRefusal(row) : null;
+  if (refusal !== null) throw new UserError(refusal);
   if (table === 'jobs') await releaseJobTools(transaction, row);
   await transaction.deleteRow(table, row.id);
 }

@@ -44,11 +44,14 @@ export function classifySyncError(error: unknown): SyncOutcome {
     return createOutcome('failed', error instanceof UserError ? error.message : fallbackMessage);
   }
   const { kind, status, code, field, message } = error;
+  if (kind === 'network' || kind === 'timeout') return createOutcome('offline', message);
+  // A 401 or 402 that is not in the API's format comes from a proxy or a captive portal.
+  if (kind === 'server') return createOutcome('failed', message);
   if (status === 401) return createOutcome('unauthorized', 'Sign in again to keep syncing.');
   if (status === 402 || (status === 403 && code === 'free_limit')) {
     const limit = (Object.keys(FREE_LIMITS) as LimitName[]).find((name) => name === field) ?? null;
     return { phase: 'limit_reached', message: 'You have reached a limit of the free plan.', limit };
   }
   if (code === 'storage_full') return createOutcome('storage_full', STORAGE_FULL_MESSAGE);
-  return createOutcome(kind === 'network' || kind === 'timeout' ? 'offline' : 'failed', message);
+  return createOutcome('failed', message);
 }

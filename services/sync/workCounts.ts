@@ -57,7 +57,7 @@ export function countUnsyncedWork(store: LocalStore): Promise<WorkCounts> {
     for (const table of TABLE_NAMES) {
       const dirtyCount = await reader.countDirtyEntries(table);
       if (dirtyCount === 0) continue;
-      for (const { row } of await reader.listDirtyEntries(table, '', dirtyCount)) {
+      for (const { row } of await reader.listDirtyEntries(table, dirtyCount)) {
         const { kind, id } = identifyItem(table, row);
         (idsByKind[kind] ??= new Set()).add(id);
       }

@@ -38,8 +38,13 @@ describe.each([
     );
   });
 
-  test('lists dirty records after a given id', async () => {
-    expect(await runRead((records) => records.listDirty('lines', 'a', 5))).toEqual([RECORDS[2]]);
+  test('lists dirty records by parent, up to a limit', async () => {
+    const sibling = { ...RECORDS[0], id: 'd' };
+    await runWrite((records) => records.putRecords([sibling]));
+    expect(await runRead((records) => records.listDirty('lines', 2))).toEqual([
+      RECORDS[0],
+      sibling,
+    ]);
   });
 
   test('counts the dirty records of one table', async () => {

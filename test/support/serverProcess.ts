@@ -22,6 +22,7 @@ export function spawnServerProcess(
   const exitCode: Promise<number | null> = once(child, 'close').then(([code]) => code);
 
   return {
+    pid: child.pid,
     exitCode,
     getOutput: () => output,
     async waitUntilListening() {

@@ -60,7 +60,7 @@ export function buildMedia() {
   return { mimeType: 'image/jpeg', width: 640, height: 480, remoteKey: null };
 }
 
-export function buildSentVersion(estimate, note = '', lines = [buildLine(estimate.id)]) {
+export function buildSentVersion(estimate, lines = [buildLine(estimate.id)]) {
   const company = buildCompany({ name: 'Stone Tiling' });
   return {
     estimateId: estimate.id,
@@ -78,7 +78,7 @@ export function buildSentVersion(estimate, note = '', lines = [buildLine(estimat
       groups: [{ title: '', lines }],
       pricing: buildPricing(),
       hideLinePrices: false,
-      note,
+      note: '',
       terms: '',
       showFreePlanFooter: true,
     },

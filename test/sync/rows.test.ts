@@ -177,7 +177,7 @@ describe('the cursor', () => {
   test('does not advance when the page cannot be stored', async () => {
     const fillDisk = () => setWriteError(new Error('database or disk is full'));
     await expect(syncStore(tablet.store, interceptReplies(client, fillDisk))).rejects.toThrow(
-      'full',
+      'free storage',
     );
     setWriteError(null);
     await tablet.sync();

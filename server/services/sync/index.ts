@@ -39,9 +39,7 @@ export function syncAccount(
 
     const numbering = reserveNumbers(state, request.replicaId, request.numbering);
     const checkpoint =
-      pushed.version > version
-        ? await createCheckpoint(transaction, pushed.version)
-        : { version, nonce };
+      pushed.version > version ? createCheckpoint(pushed.version) : { version, nonce };
     const nextState = { ...state, ...numbering.account, ...checkpoint, rowCount: pushed.rowCount };
     if (!isDeepStrictEqual(nextState, state)) await saveSyncState(transaction, nextState);
 

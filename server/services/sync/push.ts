@@ -1,9 +1,14 @@
-import { idSchema } from '@/models/fields';
 import { MAX_ROW_LENGTH, WRITE_ORDER, type Refusal, type RowsByTable } from '@/models/sync';
 import { TABLE_SCHEMAS, type Row, type TableName } from '@/models/tables';
 import { isSameVersion, mergeRow } from '@/rules/merge';
 
-import { selectRowsById, upsertRows, type AccountTransaction } from './rowQueries';
+import {
+  selectRowsById,
+  serializeRow,
+  upsertRows,
+  type AccountTransaction,
+  type SerializedRow,
+} from './rowQueries';
 
 interface AccountCounters {
   version: number;
@@ -17,44 +22,41 @@ interface PushResult extends AccountCounters {
   refusals: Refusal[];
 }
 
-/** `stored` is the version that the table holds once the outcome is applied. */
+/** An empty outcome leaves the stored version as it is. */
 interface RowOutcome {
-  stored: Row | undefined;
-  addedRowCount: number;
+  written?: SerializedRow;
   replacedVersion?: Row | null;
-  refusal?: Refusal;
+  addsRow?: boolean;
+  refusal?: Pick<Refusal, 'reason' | 'field'>;
 }
 
 function decideOutcome(
   table: TableName,
   stored: Row | undefined,
   pushed: Row,
-  freeRowCount: number,
+  isAccountFull: boolean,
 ): RowOutcome {
-  const refuseRow = (reason: Refusal['reason'], field?: string): RowOutcome => ({
-    stored,
-    addedRowCount: 0,
-    refusal: { table, id: pushed.id, reason, field },
-  });
-
   const parsed = TABLE_SCHEMAS[table].safeParse(pushed);
-  if (!parsed.success) return refuseRow('invalid', parsed.error.issues[0]?.path.join('.'));
-  if (JSON.stringify(parsed.data).length > MAX_ROW_LENGTH) return refuseRow('too_large');
+  if (!parsed.success) {
+    return { refusal: { reason: 'invalid', field: parsed.error.issues[0]?.path.join('.') } };
+  }
+  const incoming = serializeRow(parsed.data);
+  if (incoming.json.length > MAX_ROW_LENGTH) return { refusal: { reason: 'too_large' } };
 
-  const { winner, replacedVersion } = mergeRow(table, stored, parsed.data);
-  const addedRowCount = !stored || replacedVersion ? 1 : 0;
-  if (addedRowCount > 0 && freeRowCount <= 0) return refuseRow('storage_full');
-  return { stored: winner, addedRowCount, replacedVersion };
+  const { winner, replacedVersion } = mergeRow(table, stored, incoming.row);
+  const addsRow = !stored || replacedVersion !== null;
+  if (addsRow && isAccountFull) return { refusal: { reason: 'storage_full' } };
+  return { written: winner === incoming.row ? incoming : undefined, replacedVersion, addsRow };
 }
 
 async function writeRows(
   transaction: AccountTransaction,
   table: TableName,
-  rows: Row[],
+  rows: SerializedRow[],
   result: PushResult,
 ): Promise<void> {
   if (rows.length === 0) return;
-  await upsertRows(transaction, table, rows, result.version + 1);
+  await upsertRows(transaction, table, rows, result.version);
   result.version += rows.length;
 }
 
@@ -69,7 +71,8 @@ async function keepReplacedVersions(
   for (const { id } of known) newVersions.delete(id);
   // A replayed conflict was counted as a new row, but adds none.
   result.rowCount -= versions.length - newVersions.size;
-  await writeRows(transaction, 'replacedVersions', [...newVersions.values()], result);
+  const newRows = [...newVersions.values()].map(serializeRow);
+  await writeRows(transaction, 'replacedVersions', newRows, result);
   (result.rows.replacedVersions ??= []).push(...known, ...newVersions.values());
 }
 
@@ -79,27 +82,30 @@ async function pushTable(
   pushedRows: Row[],
   result: PushResult,
 ): Promise<void> {
-  const ids = pushedRows.map((row) => row.id).filter((id) => idSchema.safeParse(id).success);
+  // PostgreSQL rejects a NUL even in a query parameter. Validation refuses such a row below.
+  const ids = pushedRows.map((row) => row.id).filter((id) => !id.includes('\0'));
   const storedRows = await selectRowsById(transaction, table, ids);
   const storedById = new Map(storedRows.map((row) => [row.id, row]));
-  const changedById = new Map<string, Row>();
+  const writtenById = new Map<string, SerializedRow>();
   const replacedVersions: Row[] = [];
 
   for (const pushed of pushedRows) {
-    const previous = changedById.get(pushed.id) ?? storedById.get(pushed.id);
-    const freeRowCount = result.maxRowCount - result.rowCount;
-    const { stored, ...outcome } = decideOutcome(table, previous, pushed, freeRowCount);
-    result.rowCount += outcome.addedRowCount;
-    if (outcome.refusal) result.refusals.push(outcome.refusal);
+    const previous = writtenById.get(pushed.id)?.row ?? storedById.get(pushed.id);
+    const outcome = decideOutcome(table, previous, pushed, result.rowCount >= result.maxRowCount);
+    if (outcome.addsRow) result.rowCount += 1;
+    if (outcome.written) writtenById.set(pushed.id, outcome.written);
     if (outcome.replacedVersion) replacedVersions.push(outcome.replacedVersion);
-    if (!stored) continue;
-    if (stored !== previous) changedById.set(stored.id, stored);
-    if (outcome.refusal || !isSameVersion(stored, pushed)) (result.rows[table] ??= []).push(stored);
+    if (outcome.refusal) result.refusals.push({ table, id: pushed.id, ...outcome.refusal });
+
+    const stored = outcome.written?.row ?? previous;
+    if (stored && (outcome.refusal || !isSameVersion(stored, pushed))) {
+      (result.rows[table] ??= []).push(stored);
+    }
   }
 
   // Losers get the lower versions, so no device pulls a winner without its loser.
   await keepReplacedVersions(transaction, replacedVersions, result);
-  await writeRows(transaction, table, [...changedById.values()], result);
+  await writeRows(transaction, table, [...writtenById.values()], result);
 }
 
 /** Validates and merges each pushed row on its own, and writes the winners. */

@@ -24,7 +24,15 @@ export interface RowChange {
   jsonLength: number;
 }
 
-type TableSql = Record<'name' | 'columns' | 'selection' | 'recordType' | 'assignments', SQL>;
+export interface SerializedRow {
+  row: Row;
+  json: string;
+}
+
+type TableSql = Record<
+  'name' | 'columns' | 'keys' | 'selection' | 'recordType' | 'assignments',
+  SQL
+>;
 
 /** Derives, from a table's Drizzle definition, the fragments that map columns to JSON keys. */
 function buildTableSql(tableName: TableName): TableSql {
@@ -38,6 +46,7 @@ function buildTableSql(tableName: TableName): TableSql {
   return {
     name: sql.raw(`"${getTableName(table)}"`),
     columns: sql.raw(columns.map(({ name }) => name).join()),
+    keys: sql.raw(columns.map(({ key }) => key).join()),
     selection: sql.raw(columns.map(({ name, key }) => `${name} as ${key}`).join()),
     recordType: sql.raw(columns.map(({ key, type }) => `${key} ${type}`).join()),
     assignments: sql.raw(columns.map(({ name }) => `${name} = excluded.${name}`).join()),
@@ -98,24 +107,27 @@ export async function selectChanges(
   return result.rows[0]?.changes ?? [];
 }
 
-/** Writes `rows` in one statement, with consecutive versions that start at `firstVersion`. */
+export function serializeRow(row: Row): SerializedRow {
+  return { row, json: JSON.stringify(row) };
+}
+
+/** Writes `rows` in one statement, with consecutive versions that follow `lastVersion`. */
 export async function upsertRows(
   { executor, accountId }: AccountTransaction,
   table: TableName,
-  rows: Row[],
-  firstVersion: number,
+  rows: SerializedRow[],
+  lastVersion: number,
 ): Promise<void> {
-  const { name, columns, recordType, assignments } = TABLE_SQL[table];
-  const records = rows.map((row, index) => ({
-    version: firstVersion + index,
-    jsonLength: JSON.stringify(row).length,
-    ...row,
-  }));
+  const { name, columns, keys, recordType, assignments } = TABLE_SQL[table];
+  const jsonArray = `[${rows.map(({ json }) => json).join()}]`;
+  const jsonLengths = sql.param(rows.map(({ json }) => json.length));
   await executor.execute(sql`
     insert into ${name} (account_id, version, json_length, ${columns})
-    select ${accountId}, *
-    from json_to_recordset(${JSON.stringify(records)})
-      as (version bigint, "jsonLength" integer, ${recordType})
+    select ${accountId}, ${lastVersion} + ordinality, "unnest", ${keys}
+    from rows from (
+      json_to_recordset(${jsonArray}) as (${recordType}),
+      unnest(${jsonLengths}::integer[])
+    ) with ordinality as pushed
     on conflict (account_id, id) do update
     set version = excluded.version, json_length = excluded.json_length, ${assignments}
   `);

@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 
-import { and, eq, lt } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
 import { INITIAL_CHECKPOINT, type Checkpoint } from '@/models/sync';
 
@@ -23,11 +23,26 @@ export async function lockSyncState(transaction: AccountTransaction): Promise<Sy
   return lockSyncState(transaction);
 }
 
+/** Also records the state's checkpoint. It is one statement: round trips dominate a small sync. */
 export async function saveSyncState(
-  { executor }: AccountTransaction,
-  { accountId, ...values }: SyncState,
+  { executor, accountId }: AccountTransaction,
+  state: SyncState,
 ): Promise<void> {
-  await executor.update(syncStates).set(values).where(eq(syncStates.accountId, accountId));
+  await executor.execute(sql`
+    with added as (
+      insert into sync_checkpoints (account_id, version, nonce)
+      values (${accountId}, ${state.version}, ${state.nonce})
+      on conflict do nothing
+    ), expired as (
+      delete from sync_checkpoints
+      where account_id = ${accountId} and version < ${state.version - CHECKPOINT_RETENTION_VERSIONS}
+    )
+    update sync_states
+    set version = ${state.version}, nonce = ${state.nonce}, row_count = ${state.rowCount},
+      next_estimate_no = ${state.nextEstimateNo}, minimum_estimate_no = ${state.minimumEstimateNo},
+      number_grants = ${JSON.stringify(state.numberGrants)}
+    where account_id = ${accountId}
+  `);
 }
 
 /** False if `checkpoint` was issued after the backup that the database has been restored from. */
@@ -45,18 +60,6 @@ export async function isKnownCheckpoint(
   return checkpoint?.nonce === nonce;
 }
 
-export async function createCheckpoint(
-  { executor, accountId }: AccountTransaction,
-  version: number,
-): Promise<Checkpoint> {
-  const checkpoint = { version, nonce: randomBytes(8).toString('hex') };
-  await executor.insert(syncCheckpoints).values({ accountId, ...checkpoint });
-  const oldestVersion = version - CHECKPOINT_RETENTION_VERSIONS;
-  if (oldestVersion > 0) {
-    const isExpired = lt(syncCheckpoints.version, oldestVersion);
-    await executor
-      .delete(syncCheckpoints)
-      .where(and(eq(syncCheckpoints.accountId, accountId), isExpired));
-  }
-  return checkpoint;
+export function createCheckpoint(version: number): Checkpoint {
+  return { version, nonce: randomBytes(8).toString('hex') };
 }
