@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import sharp from 'sharp';
 
 import { ApiError } from '@/models/apiError';
@@ -8,7 +9,11 @@ export interface Image {
   bytes: Buffer;
 }
 
-const JPEG_QUALITY = 90;
+// Optimized Huffman tables would buffer the whole image a second time.
+const JPEG_OPTIONS = { quality: 90, optimiseCoding: false };
+
+// Parallel decoding multiplies peak memory and fills the thread pool that password hashing needs.
+const runSerially = pLimit(1);
 
 // No image is processed twice, so the operation cache would only hold memory.
 sharp.cache(false);
@@ -35,6 +40,7 @@ export async function normalizeImage(upload: Buffer): Promise<Image> {
     const message = `The picture is larger than ${MAX_UPLOAD_PIXELS / 1e6} megapixels.`;
     throw new ApiError('too_large', message);
   }
-  const encoder = mimeType === 'image/png' ? image.png() : image.jpeg({ quality: JPEG_QUALITY });
-  return { mimeType, bytes: await encoder.toBuffer().catch(throwCorruptImageError) };
+  const encoder = mimeType === 'image/png' ? image.png() : image.jpeg(JPEG_OPTIONS);
+  const bytes = await runSerially(() => encoder.toBuffer()).catch(throwCorruptImageError);
+  return { mimeType, bytes };
 }
