@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 
+import { subscribeToForeground } from '@/device/foreground';
 import type { Billing } from '@/services/billing';
 import { refreshEntitlement } from '@/services/entitlement';
 
@@ -9,9 +9,6 @@ export function useEntitlementRefresh(billing: Billing | null, isStarted: boolea
   useEffect(() => {
     if (!billing || !isStarted) return;
     void refreshEntitlement(billing);
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') void refreshEntitlement(billing);
-    });
-    return () => subscription.remove();
+    return subscribeToForeground(() => refreshEntitlement(billing));
   }, [billing, isStarted]);
 }
