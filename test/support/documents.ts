@@ -1,5 +1,5 @@
 // Valid inputs for the PDF engine.
-import { buildPricing } from './factories';
+import { buildLine, buildPricing } from './factories';
 
 const DESCRIPTIONS = [
   'Remove old wall and floor tiles, bag and dispose of rubble',
@@ -10,16 +10,8 @@ const DESCRIPTIONS = [
 ];
 
 export function buildDocumentLine(overrides = {}) {
-  return {
-    type: 'labor',
-    description: 'Lay floor tiles',
-    unit: 'h',
-    qty: 8000,
-    unitPrice: 4500,
-    taxPct: null,
-    optional: false,
-    ...overrides,
-  };
+  const { estimateId, sectionId, measurement, sort, ...content } = buildLine(null, overrides);
+  return content;
 }
 
 /** Labor and material lines in turn, each with its own quantity and price. */
