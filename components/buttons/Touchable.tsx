@@ -1,8 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useId, type ReactElement, type ReactNode } from 'react';
 import {
   Platform,
   Pressable,
   StyleSheet,
+  type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
@@ -23,6 +24,8 @@ interface TouchableProps extends Omit<PressableProps, 'onPress' | 'style' | 'chi
 // ARIA calls a toggled button "pressed"; iOS and Android call it "selected".
 const SELECTED_PROP = Platform.OS === 'web' ? 'aria-pressed' : 'aria-selected';
 
+let lastPressedId: string | undefined;
+
 /** The base of every tappable control: thumb-sized, with feedback, and safe to tap twice. */
 export function Touchable({
   onPress,
@@ -31,12 +34,23 @@ export function Touchable({
   ...pressableProps
 }: TouchableProps): ReactElement {
   const runAction = useAction(onPress);
+  const id = useId();
+
+  // Browsers switch screens without a transition, so the second tap of a double tap can hit a
+  // control of the next screen. Only browsers set `detail`, the count of consecutive taps.
+  function handlePress(event?: GestureResponderEvent): void {
+    const { detail: tapCount = 1 } = (event?.nativeEvent ?? {}) as { detail?: number };
+    if (tapCount > 1 && lastPressedId !== id) return;
+    lastPressedId = id;
+    runAction();
+  }
+
   return (
     <Pressable
       role="button"
       {...{ [SELECTED_PROP]: isSelected }}
       {...pressableProps}
-      onPress={runAction}
+      onPress={handlePress}
       style={({ pressed }) => [
         styles.target,
         style,
