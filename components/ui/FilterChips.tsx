@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 
 import { Touchable } from '@/components/buttons/Touchable';
@@ -7,6 +7,9 @@ import { createStylesHook } from '@/context/theme';
 import { radius, space } from '@/styles/tokens';
 
 import { AppText } from './AppText';
+
+/** The selected chip scrolls to this distance from the left, which leaves both neighbors in view. */
+const SELECTED_CHIP_INSET = 128;
 
 interface FilterChipsProps<Value extends string> {
   options: { value: Value; label: string; count?: number }[];
@@ -24,6 +27,15 @@ export function FilterChips<Value extends string>({
   minChipWidth,
 }: FilterChipsProps<Value>): ReactElement {
   const styles = useStyles();
+  const scrollRef = useRef<ScrollView>(null);
+  const chipOffsets = useRef(new Map<Value, number>());
+
+  useEffect(() => {
+    const chipOffset = chipOffsets.current.get(value);
+    if (chipOffset === undefined) return;
+    scrollRef.current?.scrollTo({ x: Math.max(0, chipOffset - SELECTED_CHIP_INSET) });
+  }, [value]);
+
   const wraps = minChipWidth !== undefined;
   const chips = options.map((option) => {
     const isSelected = option.value === value;
@@ -33,6 +45,7 @@ export function FilterChips<Value extends string>({
         aria-label={[option.label, option.count].join(' ').trim()}
         isSelected={isSelected}
         onPress={() => onChange(option.value)}
+        onLayout={(event) => chipOffsets.current.set(option.value, event.nativeEvent.layout.x)}
         style={[
           styles.chip,
           wraps && { flexGrow: 1, minWidth: minChipWidth },
@@ -54,6 +67,7 @@ export function FilterChips<Value extends string>({
   if (wraps) return <Inline wrap>{chips}</Inline>;
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
