@@ -1,6 +1,6 @@
 import type { Job } from '@/models/job';
 
-import { findDialableNumber } from './phoneNumbers';
+import { findNationalNumber } from './phoneNumbers';
 import { normalizeForSearch } from './search';
 
 const CUSTOMER_FIELDS = [
@@ -22,12 +22,10 @@ export interface Customer {
   jobs: Job[];
 }
 
-/** Few enough to leave out a country code or trunk prefix. */
-const COMPARED_PHONE_DIGITS = 8;
-
 /** Removes case, accents, punctuation and repeated spaces, so that retyped text compares equal. */
 export function createComparisonKey(text: string): string {
   return normalizeForSearch(text)
+    .replaceAll("'", '')
     .replace(/[\s.,"()/-]+/g, ' ')
     .trim();
 }
@@ -45,12 +43,18 @@ function buildDetails(getValue: (field: CustomerField) => string): CustomerDetai
   return Object.fromEntries(entries) as CustomerDetails;
 }
 
+/** An address without a number may be a whole town, so it counts only if nothing else is known. */
 function listIdentityKeys(job: Job): string[] {
-  const phoneKey = findDialableNumber(job.customerPhone)?.slice(-COMPARED_PHONE_DIGITS) ?? '';
-  const textKeys = [job.customerTaxId, job.siteAddress, job.billingAddress].map(
-    createComparisonKey,
-  );
-  return [phoneKey, job.customerEmail.toLowerCase(), ...textKeys].filter(Boolean);
+  const addressKeys = [job.siteAddress, job.billingAddress]
+    .map(createComparisonKey)
+    .filter(Boolean);
+  const specificKeys = [
+    findNationalNumber(job.customerPhone) ?? '',
+    job.customerEmail.toLowerCase(),
+    createComparisonKey(job.customerTaxId).replaceAll(' ', ''),
+    ...addressKeys.filter((key) => /\d/.test(key)),
+  ].filter(Boolean);
+  return specificKeys.length > 0 ? specificKeys : addressKeys;
 }
 
 /** Returns the connected components of `jobs`, where an identity key links the jobs that have it. */

@@ -6,6 +6,8 @@ const ARABIC_DIGIT = /[\u0660-\u0669\u06f0-\u06f9]/g;
 // Numbers pasted from a contacts app carry invisible text direction marks.
 const DIRECTION_MARK = /[\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
 const NUMBER_RUN = /[+\d][\d ()./\u2010-\u2015-]*/g;
+// E.164 country codes are prefix-free. Those not listed here have three digits.
+const COUNTRY_CODE = /^(\+|00)([17]|2[07]|3[0-469]|4[013-9]|5[1-8]|6[0-6]|8[1246]|9[0-58]|\d{3})/;
 const PHONE_CHARACTERS_ONLY = /^[+\d ()./\u2010-\u2015-]+$/;
 
 function normalizePhoneText(text: string): string {
@@ -37,8 +39,7 @@ export function isPhoneFragment(text: string): boolean {
 function removeAlternativeNumbers(numberRun: string): string {
   let number = '';
   for (const part of numberRun.split('/')) {
-    if (extractDigits(number).length > MIN_SUBSCRIBER_DIGITS) break;
-    if (!number.startsWith('+') && extractDigits(number).length === MIN_SUBSCRIBER_DIGITS) break;
+    if (extractDigits(number).length >= MIN_SUBSCRIBER_DIGITS) break;
     number += part;
   }
   return number;
@@ -50,4 +51,9 @@ export function findDialableNumber(phone: string): string | undefined {
   return numberRuns
     .map((numberRun) => removeAlternativeNumbers(numberRun).replace(/[^+\d]/g, ''))
     .find((number) => extractDigits(number).length >= MIN_DIALABLE_DIGITS);
+}
+
+/** Like `findDialableNumber`, without the country code or trunk prefix. */
+export function findNationalNumber(phone: string): string | undefined {
+  return findDialableNumber(phone)?.replace(COUNTRY_CODE, '').replace(/^0/, '');
 }

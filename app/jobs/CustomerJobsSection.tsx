@@ -5,6 +5,7 @@ import { AppButton } from '@/components/buttons/AppButton';
 import { CardList } from '@/components/data/CardList';
 import { BottomSheet } from '@/components/dialogs/BottomSheet';
 import { Section } from '@/components/layout/Section';
+import { AppText } from '@/components/ui/AppText';
 import { useJobCustomer } from '@/hooks/jobs/useJobCustomer';
 import type { Job } from '@/models/job';
 
@@ -34,6 +35,7 @@ export function CustomerJobsSection({ job, onOpenJob }: CustomerJobsSectionProps
 
   return (
     <Section title="Customer's other jobs">
+      {otherJobs.length === 0 && <AppText tone="muted">This is their only job so far.</AppText>}
       {otherJobs.slice(0, MAX_INLINE_JOBS).map(renderJob)}
       {otherJobs.length > MAX_INLINE_JOBS && (
         <AppButton

@@ -70,11 +70,9 @@ export function CustomerSection({ job }: { job: Job }): ReactElement {
   return (
     <Section title="Customer">
       <Card>
-        <Column gap="xs">
-          {DETAILS.filter(({ field }) => job[field] !== '').map((detail) => (
-            <CopyableRow key={detail.field} detail={detail} value={job[detail.field]} />
-          ))}
-        </Column>
+        {DETAILS.filter(({ field }) => job[field] !== '').map((detail) => (
+          <CopyableRow key={detail.field} detail={detail} value={job[detail.field]} />
+        ))}
         <ContactButtons job={job} />
       </Card>
     </Section>

@@ -6,10 +6,10 @@ import { ItemCard } from '@/components/data/ItemCard';
 import { AppText } from '@/components/ui/AppText';
 import { PendingPill } from '@/components/ui/PendingPill';
 import { getDeviceLocale } from '@/device/locale';
+import { useToday } from '@/hooks/core/useToday';
 import { useJobValueText } from '@/hooks/jobs/useJobValueText';
 import type { Job } from '@/models/job';
 import { isJobOverdue } from '@/rules/jobStages';
-import { getToday } from '@/utils/days';
 import { joinLines } from '@/utils/joinLines';
 
 import { JobStatusPill } from './JobStatusPill';
@@ -35,7 +35,7 @@ export const JobCard = memo(function JobCard({
 }: JobCardProps): ReactElement {
   const valueText = useJobValueText(job.id);
   const datesText = formatJobDates(job);
-  const isOverdue = isJobOverdue(job, getToday());
+  const isOverdue = isJobOverdue(job, useToday());
   return (
     <ItemCard
       title={job.title}

@@ -9,6 +9,7 @@ import { Screen } from '@/components/layout/Screen';
 import { ScrollArea } from '@/components/layout/ScrollArea';
 import { Section } from '@/components/layout/Section';
 import { AppText } from '@/components/ui/AppText';
+import { PendingPill } from '@/components/ui/PendingPill';
 import { StatusPill } from '@/components/ui/StatusPill';
 import { useMenu } from '@/hooks/core/useMenu';
 import { useJobDeletion } from '@/hooks/jobs/useJobDeletion';
@@ -24,7 +25,7 @@ import { JobSummaryCard } from './JobSummaryCard';
 interface JobDetailProps {
   job: Job;
   onOpenJob: (job: Job) => void;
-  /** Omitted beside the list on a tablet. Also called after the job is deleted. */
+  /** Omitted beside the list on a tablet. Also called when the job is deleted. */
   onBack?: () => void;
 }
 
@@ -32,7 +33,7 @@ export function JobDetail({ job, onOpenJob, onBack }: JobDetailProps): ReactElem
   const navigation = useNavigation();
   const showMenu = useMenu();
   const { changeStatus, moveToNextStage, showStageMenu } = useJobStatusActions(job);
-  const confirmDeletion = useJobDeletion(job, () => onBack?.());
+  const confirmDeletion = useJobDeletion(job, onBack);
 
   function showJobMenu(): Promise<void> {
     return showMenu(job.title, [
@@ -47,6 +48,7 @@ export function JobDetail({ job, onOpenJob, onBack }: JobDetailProps): ReactElem
       onBack={onBack}
       actions={
         <>
+          <PendingPill rowId={job.id} />
           <IconButton
             icon="edit"
             label="Edit job"
@@ -64,8 +66,6 @@ export function JobDetail({ job, onOpenJob, onBack }: JobDetailProps): ReactElem
         />
         <CustomerSection job={job} />
         <JobEstimatesSection jobId={job.id} />
-        <JobToolsSection job={job} />
-        <JobPhotosSection jobId={job.id} />
         {job.notes !== '' && (
           <Section title="Notes" accessory={<StatusPill label="Private" color="grey" />}>
             <Card>
@@ -73,6 +73,8 @@ export function JobDetail({ job, onOpenJob, onBack }: JobDetailProps): ReactElem
             </Card>
           </Section>
         )}
+        <JobToolsSection job={job} />
+        <JobPhotosSection jobId={job.id} />
         <CustomerJobsSection job={job} onOpenJob={onOpenJob} />
       </ScrollArea>
     </Screen>

@@ -26,11 +26,17 @@ export function JobFields({ form, editedJob }: JobFieldsProps): ReactElement {
 
   return (
     <>
-      <TextField label="Title" autoFocus={!editedJob} {...bindField('title', 'customerName')} />
+      <TextField label="Title" autoFocus {...bindField('title', 'customerName')} />
       <CustomerNameField form={form} editedJob={editedJob} />
-      <TextField label="Phone" inputMode="tel" {...bindField('customerPhone', 'customerEmail')} />
+      <TextField
+        label="Phone"
+        placeholder="Optional"
+        inputMode="tel"
+        {...bindField('customerPhone', 'customerEmail')}
+      />
       <TextField
         label="E-mail"
+        placeholder="Optional"
         inputMode="email"
         autoCapitalize="none"
         autoCorrect={false}
@@ -38,6 +44,7 @@ export function JobFields({ form, editedJob }: JobFieldsProps): ReactElement {
       />
       <TextField
         label="Site address"
+        placeholder="Optional"
         multiline
         autoCapitalize="words"
         autoCorrect={false}
@@ -45,6 +52,7 @@ export function JobFields({ form, editedJob }: JobFieldsProps): ReactElement {
       />
       <TextField
         label="Notes"
+        placeholder="Optional"
         hint="Only you see these. They are never printed."
         multiline
         {...bindField('notes')}

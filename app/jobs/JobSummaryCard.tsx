@@ -7,13 +7,11 @@ import { Card } from '@/components/layout/Card';
 import { Column } from '@/components/layout/Column';
 import { Inline } from '@/components/layout/Inline';
 import { AppText } from '@/components/ui/AppText';
-import { PendingPill } from '@/components/ui/PendingPill';
-import { StatusPill } from '@/components/ui/StatusPill';
 import { getDeviceLocale } from '@/device/locale';
+import { useToday } from '@/hooks/core/useToday';
 import { useJobValueText } from '@/hooks/jobs/useJobValueText';
 import type { Job } from '@/models/job';
 import { getNextStage, isJobOverdue, JOB_STATUS_LABELS } from '@/rules/jobStages';
-import { getToday } from '@/utils/days';
 
 import { JobStatusPill } from './JobStatusPill';
 import { StageBar } from './StageBar';
@@ -34,6 +32,7 @@ export function JobSummaryCard({
 }: JobSummaryCardProps): ReactElement {
   const valueText = useJobValueText(job.id);
   const nextStage = getNextStage(job.stage);
+  const isOverdue = isJobOverdue(job, useToday());
   const { formatDay } = getDeviceLocale();
   const stageMenuButton = { label: 'Set stage', onPress: onChangeStage };
 
@@ -56,15 +55,18 @@ export function JobSummaryCard({
             <ValueRow label="Planned end date" value={formatDay(job.endDate)} />
           )}
         </Column>
-        <Inline wrap justify="space-between">
-          <Inline gap="xs" wrap>
-            <JobStatusPill job={job} />
-            {isJobOverdue(job, getToday()) && <StatusPill label="Overdue" color="red" />}
-            <PendingPill rowId={job.id} />
-          </Inline>
+        {/* This row never wraps, so the buttons stay in position between two taps. */}
+        <Inline>
+          <JobStatusPill job={job} />
           {nextStage && (
-            <AppText variant="detail" tone="muted">
-              Next: {JOB_STATUS_LABELS[nextStage]}
+            <AppText
+              variant={isOverdue ? 'label' : 'detail'}
+              tone={isOverdue ? 'danger' : 'muted'}
+              align="right"
+              numberOfLines={1}
+              fill
+            >
+              {isOverdue ? 'Overdue' : `Next: ${JOB_STATUS_LABELS[nextStage]}`}
             </AppText>
           )}
         </Inline>

@@ -19,8 +19,11 @@ function describeDeletion(job: Job, { estimateCount, photoCount, toolCount }: Jo
   return sentences.filter(Boolean).join(' ');
 }
 
-/** Returns a function that asks for confirmation, deletes `job` and then calls `onDeleted`. */
-export function useJobDeletion(job: Job, onDeleted: () => void): () => Promise<void> {
+/**
+ * Returns a function that deletes `job` after a confirmation. `closeScreen` runs before the write,
+ * so that the job's screen does not report it missing while it closes.
+ */
+export function useJobDeletion(job: Job, closeScreen?: () => void): () => Promise<void> {
   const store = useLocalStore();
   const dialog = useDialog();
 
@@ -32,8 +35,8 @@ export function useJobDeletion(job: Job, onDeleted: () => void): () => Promise<v
       destructive: true,
     });
     if (!isConfirmed) return;
+    closeScreen?.();
     await deleteJob(store, job.id);
-    onDeleted();
     showToast('Job deleted');
   };
 }

@@ -64,7 +64,7 @@ export function undoJobArchiving(
 ): Promise<void> {
   return store.commit(async (transaction) => {
     const job = await transaction.requireRow('jobs', previous.id);
-    await writeJobStatus(store, transaction, job, getJobStatus(previous));
+    if (isJobArchived(job)) await writeJobStatus(store, transaction, job, getJobStatus(previous));
     for (const { row: tool } of await transaction.getEntries('tools', returnedToolIds)) {
       if (tool.deleted || tool.status !== 'available') continue;
       await changeToolStatus(transaction, tool, { status: 'assigned', jobId: job.id });

@@ -14,6 +14,7 @@ import {
   startAsGuest,
 } from '@/test/support/phoneApp';
 import { setTimeZoneForSuite } from '@/test/support/timeZone';
+import { insertTool } from '@/test/support/toolFixtures';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 
@@ -33,15 +34,9 @@ async function startOnJob(fields = {}, seed = async () => {}) {
   await pressButtons(/^Bathroom renovation/);
 }
 
-function insertAssignedTools(transaction, job) {
-  const tool = { serial: '', purchaseDate: null, purchasePrice: null, borrowerName: null };
-  const tools = ['Drill', 'Mixer'].map((name) => ({
-    ...tool,
-    name,
-    status: 'assigned',
-    jobId: job.id,
-  }));
-  return transaction.insertRows('tools', tools);
+async function insertAssignedTools(transaction, job) {
+  await insertTool(transaction, { name: 'Drill', status: 'assigned', jobId: job.id });
+  await insertTool(transaction, { name: 'Mixer', status: 'assigned', jobId: job.id });
 }
 
 function expectStage(text) {
