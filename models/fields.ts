@@ -49,7 +49,10 @@ export function createIntegerSchema(minimum: number, maximum: number): z.ZodMini
 
 export const idSchema = z.string().check(z.regex(/^[A-Za-z0-9][\w-]{0,63}$/));
 export const timestampSchema = createIntegerSchema(0, Date.UTC(9999, 0, 1));
-export const daySchema = z.iso.date('Enter a full date.');
+// A browser's date input turns a year typed as "27" into 0027.
+export const daySchema = z.iso
+  .date('Enter a full date.')
+  .check(z.refine((day) => !day.startsWith('0'), 'Enter the year with four digits.'));
 export const priceSchema = createIntegerSchema(0, MAX_PRICE);
 export const amountSchema = createIntegerSchema(0, MAX_AMOUNT);
 export const quantitySchema = createIntegerSchema(MIN_QUANTITY, MAX_QUANTITY);

@@ -122,6 +122,13 @@ describe('the form schema', () => {
     expect(jobFormSchema.safeParse(job).success).toBe(true);
   });
 
+  test('asks for all digits of a year typed with two', () => {
+    const { error } = jobFormSchema.safeParse(buildJob({ startDate: '0027-03-01' }));
+    expect(error.issues).toMatchObject([
+      { path: ['startDate'], message: 'Enter the year with four digits.' },
+    ]);
+  });
+
   test('trims the e-mail address', () => {
     const job = buildJob({ customerEmail: ' Ada@example.com ' });
     expect(jobFormSchema.parse(job).customerEmail).toBe('Ada@example.com');
