@@ -22,7 +22,10 @@ export function createJobSearchEntry(job: JobDetails): JobSearchEntry {
 
 /** True if `internationalDigits` is the complete number `nationalDigits` with a country code. */
 function isInternationalForm(internationalDigits: string, nationalDigits: string): boolean {
-  const significantDigits = nationalDigits.replace(/^0+/, '');
+  if (internationalDigits.length <= nationalDigits.length) return false;
+  const significantDigits = nationalDigits.startsWith('0')
+    ? nationalDigits.slice(1)
+    : nationalDigits;
   return (
     significantDigits.length >= MIN_SUBSCRIBER_DIGITS &&
     internationalDigits.endsWith(significantDigits)

@@ -1,8 +1,9 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
 import { useStoreSelector } from '@/hooks/core/useStoreSelector';
 import type { Job } from '@/models/job';
 import {
+  buildJobSearchIndex,
   countJobs,
   filterJobGroups,
   groupJobs,
@@ -11,6 +12,9 @@ import {
   type JobGroup,
 } from '@/services/entities/jobList';
 import { selectJobs } from '@/store/jobSelectors';
+
+/** Long enough for the list to be drawn first. */
+const INDEXING_DELAY_MS = 400;
 
 /** A job, or the heading of a group. */
 export type JobListItem = Job | (JobGroup & { id: string });
@@ -29,6 +33,11 @@ export function useJobList(): JobListState {
   const jobs = useStoreSelector(selectJobs);
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<JobFilter>('active');
+
+  useEffect(() => {
+    const timer = setTimeout(() => buildJobSearchIndex(jobs), INDEXING_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [jobs]);
 
   const groups = useMemo(() => groupJobs(searchJobs(jobs, query)), [jobs, query]);
   const items = useMemo(

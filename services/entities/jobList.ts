@@ -13,6 +13,11 @@ export interface JobGroup {
 
 const getSearchEntry = memoizeByIdentity(createJobSearchEntry);
 
+/** Optional: moves the cost of normalizing `jobs` ahead of the first search. */
+export function buildJobSearchIndex(jobs: readonly Job[]): void {
+  for (const job of jobs) getSearchEntry(job);
+}
+
 export function searchJobs(jobs: readonly Job[], query: string): readonly Job[] {
   if (query.trim() === '') return jobs;
   const matchesQuery = createJobMatcher(query);
