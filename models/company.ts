@@ -18,6 +18,8 @@ import { rowMetadataSchema } from './row';
 /** A store holds at most one company row, always under this id. */
 export const COMPANY_ID = 'company';
 
+export const MAX_VALIDITY_DAYS = 999;
+
 export const PAPER_SIZES = ['A4', 'Letter'] as const;
 export type PaperSize = (typeof PAPER_SIZES)[number];
 
@@ -51,7 +53,7 @@ export const companyFieldsSchema = z.object({
   defaultTaxPct: percentSchema,
   estimatePrefix: createTextSchema(12),
   /** Null prints no "valid until" date. */
-  validityDays: z.nullable(createIntegerSchema(1, 999)),
+  validityDays: z.nullable(createIntegerSchema(1, MAX_VALIDITY_DAYS)),
   terms: longTextSchema,
 });
 export type CompanyFields = z.infer<typeof companyFieldsSchema>;

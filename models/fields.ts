@@ -10,6 +10,7 @@ export type Day = string;
 export type Timestamp = number;
 
 export const MAX_NAME_LENGTH = 80;
+export const MAX_UNIT_LENGTH = 20;
 export const MAX_PRICE: Cents = 999_999_999;
 export const MAX_AMOUNT: Cents = 999_999_999_999_999;
 export const MIN_QUANTITY: Thousandths = 10;
@@ -58,7 +59,7 @@ export const amountSchema = createIntegerSchema(0, MAX_AMOUNT);
 export const quantitySchema = createIntegerSchema(MIN_QUANTITY, MAX_QUANTITY);
 export const percentSchema = createIntegerSchema(0, MAX_PERCENT);
 export const currencySchema = z.string().check(z.regex(/^[A-Z]{3}$/, 'Choose a currency.'));
-export const unitSchema = createTextSchema(20);
+export const unitSchema = createTextSchema(MAX_UNIT_LENGTH);
 export const phoneSchema = createTextSchema(80);
 export const addressSchema = createTextSchema(300);
 export const taxIdSchema = createTextSchema(80);

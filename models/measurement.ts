@@ -3,8 +3,9 @@ import * as z from 'zod/mini';
 import { createTextSchema, percentSchema, quantitySchema } from './fields';
 
 export const MAX_MEASUREMENT_PARTS = 50;
+export const MAX_DIMENSION_LENGTH = 24;
 
-const dimensionSchema = createTextSchema(24);
+const dimensionSchema = createTextSchema(MAX_DIMENSION_LENGTH);
 
 /** The private calculation behind a line's quantity. It is never printed. */
 export const measurementSchema = z.object({

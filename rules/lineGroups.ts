@@ -26,3 +26,7 @@ export function groupLines(
   }
   return [unsectioned, ...groupBySectionId.values()];
 }
+
+export function listSections(groups: readonly LineGroup[]): EstimateSection[] {
+  return groups.flatMap((group) => group.section ?? []);
+}

@@ -19,6 +19,10 @@ export function getDimensionNames(kind: Measurement['kind']): ('length' | 'width
   return kind === 'area' ? ['length', 'width'] : ['length'];
 }
 
+export function isBlankPart(part: MeasurementPart, kind: Measurement['kind']): boolean {
+  return getDimensionNames(kind).every((name) => part[name].trim() === '');
+}
+
 /** Returns null if a dimension does not parse, or if nothing is left. Blank parts are skipped. */
 export function calculateMeasurement(
   measurement: Measurement,
@@ -29,7 +33,7 @@ export function calculateMeasurement(
 
   let exactNet = 0n;
   for (const part of parts) {
-    if (dimensionNames.every((name) => part[name].trim() === '')) continue;
+    if (isBlankPart(part, kind)) continue;
     let size = part.subtract ? -1n : 1n;
     for (const name of dimensionNames) {
       const dimension = parseTypedLength(part[name], system, mark);

@@ -49,3 +49,14 @@ export function resolveMeasuredUnit(
   if (packSize === null) return MEASURED_UNITS[system][kind];
   return PACK_UNITS.includes(currentUnit) ? currentUnit : PACK_UNIT;
 }
+
+/** The fields to set when a new line's type changes: a unit left at its default follows the type. */
+export function getTypeChange(
+  current: { type: LineType; unit: string },
+  type: LineType,
+): { type: LineType; unit: string } {
+  return {
+    type,
+    unit: current.unit === DEFAULT_UNITS[current.type] ? DEFAULT_UNITS[type] : current.unit,
+  };
+}

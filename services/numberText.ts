@@ -33,3 +33,18 @@ export function createNumberTextSchema<Empty extends number | null = never>(
     }),
   );
 }
+
+/** A form schema for a whole number from `minimum` to `maximum`. An empty field gives null. */
+export function createIntegerTextSchema(
+  minimum: number,
+  maximum: number,
+): z.ZodMiniType<number | null, string> {
+  const isValid = (text: string): boolean =>
+    text === '' || (/^\d+$/.test(text) && Number(text) >= minimum && Number(text) <= maximum);
+  return z.pipe(
+    z
+      .string()
+      .check(z.trim(), z.refine(isValid, `Enter a whole number from ${minimum} to ${maximum}.`)),
+    z.transform((text) => (text === '' ? null : Number(text))),
+  );
+}

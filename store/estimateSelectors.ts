@@ -1,13 +1,34 @@
-import type { Estimate } from '@/models/estimate';
+import type { Estimate, EstimateContent, EstimateStatus } from '@/models/estimate';
+import { createDefaultEstimateContent } from '@/rules/companySetup';
+import { peekSequenceNumber } from '@/rules/estimateNumbers';
 import { groupByKey } from '@/utils/collections';
 import { memoizeByIdentity } from '@/utils/memoize';
 
-import { selectRow, selectRows } from './selectors';
+import { ESTIMATE_NUMBERING } from './localValues';
+import {
+  selectCompany,
+  selectEstimateStatus,
+  selectLocalValue,
+  selectRow,
+  selectRows,
+} from './selectors';
 import type { StoreState } from './state';
 
 const groupByNumber = memoizeByIdentity((estimates: readonly Estimate[]) =>
   groupByKey(estimates, (estimate) => estimate.number),
 );
+
+const getDefaultContent = memoizeByIdentity(createDefaultEstimateContent);
+
+/** An estimate that is not stored yet shows the company's defaults. */
+export function selectEstimateContent(state: StoreState, estimateId: string): EstimateContent {
+  return state.estimates.get(estimateId) ?? getDefaultContent(selectCompany(state));
+}
+
+export function selectStatusById(state: StoreState, estimateId: string): EstimateStatus {
+  const estimate = state.estimates.get(estimateId);
+  return estimate ? selectEstimateStatus(state, estimate) : 'draft';
+}
 
 /** A deleted job hides its estimates. */
 export function selectIsEstimateVisible(state: StoreState, estimate: Estimate): boolean {
@@ -32,4 +53,8 @@ export function selectEstimatesWithRepeatedNumbers(state: StoreState): Estimate[
     (estimate) =>
       selectIsEstimateVisible(state, estimate) && selectIsNumberRepeated(state, estimate),
   );
+}
+
+export function selectNextSequenceNumber(state: StoreState): number {
+  return peekSequenceNumber(selectLocalValue(state, ESTIMATE_NUMBERING));
 }

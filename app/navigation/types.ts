@@ -26,6 +26,8 @@ export type StackParams = {
   /** For an estimate that is not saved yet, `estimateId` is unused so far and `jobId` is set. */
   EstimateEditor: { estimateId: string; jobId?: string };
   EstimatePreview: { estimateId: string; versionId?: string };
+  EstimateTerms: { estimateId: string; jobId: string };
+  ReorderLines: { estimateId: string; itemId?: string };
 
   PriceList: undefined;
   PriceItemForm: { priceItemId?: string } | undefined;

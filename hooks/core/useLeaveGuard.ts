@@ -4,7 +4,7 @@ import { useDialog } from '@/context/dialog';
 
 import type { FormState } from './useFormState';
 
-type GuardedForm = Pick<FormState<object>, 'hasChanges' | 'isFinished' | 'discardChanges'>;
+export type GuardedForm = Pick<FormState<object>, 'hasChanges' | 'isFinished' | 'discardChanges'>;
 
 /** Asks before the screen closes with unsaved changes, by any route: Cancel, Back or a swipe. */
 export function useLeaveGuard(form: GuardedForm): void {

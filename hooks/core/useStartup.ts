@@ -4,7 +4,11 @@ import { subscribeToExternalSettingChanges } from '@/device/externalSettingChang
 import { loadUiFonts } from '@/device/uiFonts';
 import { removeOrphanedToken, restoreSession } from '@/services/account/session';
 import { loadCachedEntitlement } from '@/services/entitlement';
+import { preloadPdfEngine } from '@/services/sending';
 import { describeError } from '@/utils/errors';
+
+/** Long enough for the first screen to finish rendering. */
+const PDF_PRELOAD_DELAY_MS = 500;
 
 type StartupStatus = { phase: 'loading' | 'ready' } | { phase: 'failed'; message: string };
 
@@ -34,6 +38,12 @@ export function useStartup(): [StartupStatus, () => void] {
   useEffect(() => {
     return subscribeToExternalSettingChanges(() => void restoreSession().catch(showFailure));
   }, [showFailure]);
+
+  useEffect(() => {
+    if (status.phase !== 'ready') return;
+    const timer = setTimeout(preloadPdfEngine, PDF_PRELOAD_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [status.phase]);
 
   return [status, startApp];
 }

@@ -115,9 +115,8 @@ export async function updateEstimate(
   target: EstimateTarget,
   patch: Partial<EstimateContent>,
 ): Promise<void> {
-  const taxMark = patch.taxPct === undefined ? {} : { taxEdited: true };
   await editEstimate(store, target, (transaction) =>
-    transaction.updateRow('estimates', target.estimateId, { ...patch, ...taxMark }),
+    transaction.updateRow('estimates', target.estimateId, patch),
   );
 }
 

@@ -7,7 +7,8 @@ import { writeCompany } from './company';
 
 export interface NumberSettings {
   estimatePrefix: string;
-  nextNumber: number;
+  /** Null keeps the current number. */
+  nextNumber: number | null;
 }
 
 export function saveNumberSettings(
@@ -19,7 +20,7 @@ export function saveNumberSettings(
 
     const numbering = await transaction.getLocalValue(ESTIMATE_NUMBERING);
     const currentNumber = peekSequenceNumber(numbering);
-    if (nextNumber === undefined || nextNumber === currentNumber) return;
+    if (!nextNumber || nextNumber === currentNumber) return;
     if (nextNumber < currentNumber) {
       throw new UserError(`Numbers are never reused. Enter ${currentNumber} or higher.`);
     }

@@ -1,15 +1,10 @@
-import type { EstimateSection } from '@/models/estimateSection';
-import type { LineGroup } from '@/rules/lineGroups';
+import { listSections, type LineGroup } from '@/rules/lineGroups';
 import { assignSortValues, planMove } from '@/rules/sortOrder';
 import type { LocalStore } from '@/store/localStore';
 import type { StoreTransaction } from '@/store/StoreTransaction';
 
 import { editLines, type EstimateTarget } from './estimate';
 import { getSectionLines } from './estimateLine';
-
-function getSections(groups: LineGroup[]): EstimateSection[] {
-  return groups.flatMap((group) => group.section ?? []);
-}
 
 async function moveAllLines(
   transaction: StoreTransaction,
@@ -37,7 +32,7 @@ export function addSection(
   { title, includesUnsectionedLines }: NewSection,
 ): Promise<void> {
   return editLines(store, target, async (transaction, groups) => {
-    const newSections = assignSortValues(getSections(groups), [
+    const newSections = assignSortValues(listSections(groups), [
       { estimateId: target.estimateId, title },
     ]);
     const [section] = await transaction.insertRows('estimateSections', newSections);
@@ -65,7 +60,7 @@ export function moveSection(
   index: number,
 ): Promise<void> {
   return editLines(store, target, async (transaction, groups) => {
-    for (const { id, sort } of planMove(getSections(groups), sectionId, index)) {
+    for (const { id, sort } of planMove(listSections(groups), sectionId, index)) {
       await transaction.updateRow('estimateSections', id, { sort });
     }
   });

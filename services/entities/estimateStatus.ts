@@ -66,32 +66,26 @@ export function recordCustomerDecision(
   store: LocalStore,
   estimateId: string,
   status: Extract<EstimateStatus, 'accepted' | 'rejected'>,
-): Promise<StatusChange> {
+): Promise<void> {
   return store.commit(async (transaction) => {
     await assertEstimateComplete(transaction, estimateId);
-    const previous = await transaction.requireRow('estimates', estimateId);
-    const { contentHash } = await readEstimateSummary(transaction, previous);
+    const estimate = await transaction.requireRow('estimates', estimateId);
+    const { contentHash } = await readEstimateSummary(transaction, estimate);
     await transaction.updateRow('estimates', estimateId, {
       status,
       statusContentHash: contentHash,
     });
-    return { previous };
   });
 }
 
 /** Returns an accepted or rejected estimate to the status that its latest send gave it. */
-export function clearCustomerDecision(
-  store: LocalStore,
-  estimateId: string,
-): Promise<StatusChange> {
+export function clearCustomerDecision(store: LocalStore, estimateId: string): Promise<void> {
   return store.commit(async (transaction) => {
-    const previous = await transaction.requireRow('estimates', estimateId);
     const [latestVersion] = await readSentVersions(transaction, estimateId);
     await transaction.updateRow('estimates', estimateId, {
       status: latestVersion ? 'sent' : 'draft',
       statusContentHash: latestVersion?.contentHash ?? null,
     });
-    return { previous };
   });
 }
 

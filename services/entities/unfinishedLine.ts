@@ -21,18 +21,19 @@ export function defineUnfinishedLine(estimateId: string): LocalValue<LineFormTar
   return defineDraft<LineFormTarget>(`unfinishedLine:${estimateId}`);
 }
 
-/** This stores a new estimate too, so that the line can be found again after a restart. */
-export function markLineUnfinished(
+/** Marking a line stores a new estimate too, so that the line can be found after a restart. */
+export function setUnfinishedLine(
   store: LocalStore,
   target: EstimateTarget,
-  line: LineFormTarget,
+  line: LineFormTarget | null,
 ): Promise<void> {
-  return editEstimate(store, target, (transaction) =>
-    transaction.setLocalValue(defineUnfinishedLine(target.estimateId), line),
-  );
+  const unfinishedLine = defineUnfinishedLine(target.estimateId);
+  return line
+    ? editEstimate(store, target, (transaction) => transaction.setLocalValue(unfinishedLine, line))
+    : store.commit((transaction) => transaction.clearLocalValue(unfinishedLine));
 }
 
-export function clearUnfinishedLine(store: LocalStore, estimateId: string): Promise<void> {
+export function discardUnfinishedLine(store: LocalStore, estimateId: string): Promise<void> {
   return store.commit(async (transaction) => {
     await transaction.clearLocalValue(defineUnfinishedLine(estimateId));
     await transaction.clearLocalValue(defineDraft(getLineDraftKey(estimateId)));

@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { WebView } from 'react-native-webview';
+
+export function PagesView({ html }: { html: string }): ReactElement {
+  return (
+    <WebView
+      accessibilityLabel="PDF preview"
+      source={{ html }}
+      originWhitelist={['*']}
+      javaScriptEnabled={false}
+      dataDetectorTypes={['none']}
+      style={styles.pages}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ pages: { backgroundColor: 'transparent' } });

@@ -1,0 +1,38 @@
+import type { ComponentProps, ReactElement, ReactNode, Ref } from 'react';
+import { FlatList } from 'react-native';
+
+export interface ReorderableListProps {
+  rowIds: string[];
+  rowHeight: number;
+  initialScrollIndex: number;
+  /** `dragHandle` is null where dragging is unavailable. */
+  renderRow: (index: number, dragHandle: ReactNode) => ReactElement | null;
+  onMove: (fromIndex: number, toIndex: number) => Promise<void>;
+}
+
+interface FixedRowListProps extends ReorderableListProps {
+  listProps?: Partial<ComponentProps<typeof FlatList<string>>> & { ref: Ref<FlatList<string>> };
+}
+
+/** Rows of one height. DraggableList adds dragging to it. */
+export function FixedRowList({
+  rowIds,
+  rowHeight,
+  initialScrollIndex,
+  renderRow,
+  listProps,
+}: FixedRowListProps): ReactElement {
+  return (
+    <FlatList
+      data={rowIds}
+      keyExtractor={(id) => id}
+      renderItem={({ index }) => renderRow(index, null)}
+      getItemLayout={(_data, index) => ({ index, length: rowHeight, offset: index * rowHeight })}
+      initialScrollIndex={initialScrollIndex}
+      initialNumToRender={16}
+      scrollEventThrottle={16}
+      removeClippedSubviews={false}
+      {...listProps}
+    />
+  );
+}

@@ -1,0 +1,122 @@
+import { useEffect, useLayoutEffect } from 'react';
+
+import { useErrorReporter } from '@/hooks/core/useErrorReporter';
+import { useFormState, type FormState } from '@/hooks/core/useFormState';
+import type { EstimateLine } from '@/models/estimateLine';
+import type { LineType } from '@/models/fields';
+import type { LineTemplate } from '@/rules/lineTemplate';
+import { getTypeChange } from '@/rules/units';
+import { addLines, updateLine } from '@/services/entities/estimateLine';
+import {
+  getLineDraftKey,
+  setUnfinishedLine,
+  type LineFormTarget,
+} from '@/services/entities/unfinishedLine';
+import { formatNumberText } from '@/services/numberText';
+
+import {
+  convertToLineValues,
+  createBlankLineValues,
+  isBlankLine,
+  lineFormSchema,
+  parsePricedLine,
+  type LineFormValues,
+} from './lineFormValues';
+import type { Editor } from './useEditor';
+import { createNewLineTarget } from './useLineSheet';
+
+export interface LineFormOptions {
+  editor: Editor;
+  formTarget: LineFormTarget;
+  /** Undefined for a new line. */
+  storedLine: EstimateLine | undefined;
+  /** Moves the form to another line, or closes it. */
+  setFormTarget: (formTarget: LineFormTarget | null) => void;
+}
+
+interface LineForm {
+  form: FormState<LineFormValues>;
+  changeType: (type: LineType) => void;
+  applyTemplate: (template: LineTemplate) => void;
+  saveAndClose: () => Promise<void>;
+  saveAndAddAnother: () => Promise<void>;
+  /** Saves a valid line, and keeps any other as unfinished. */
+  closeForm: () => Promise<void>;
+  discardAndClose: () => Promise<void>;
+}
+
+export function useLineForm({
+  editor,
+  formTarget,
+  storedLine,
+  setFormTarget,
+}: LineFormOptions): LineForm {
+  const { store, liveInput } = editor;
+  const { lineId } = formTarget;
+  const reportError = useErrorReporter();
+  const initialValues = storedLine
+    ? convertToLineValues(storedLine)
+    : createBlankLineValues(formTarget);
+  const form = useFormState(initialValues, getLineDraftKey(editor.estimateId));
+  const { values } = form;
+  const hasInput = storedLine ? form.hasChanges : !isBlankLine(values);
+
+  useLayoutEffect(() => {
+    liveInput.setState({ line: { id: lineId, priced: parsePricedLine(values) } });
+  }, [liveInput, lineId, values]);
+  useLayoutEffect(() => () => liveInput.setState({ line: null }), [liveInput]);
+
+  useEffect(() => {
+    setUnfinishedLine(store, editor, hasInput ? formTarget : null).catch(reportError);
+  }, [store, editor, hasInput, formTarget, reportError]);
+
+  async function discardAndClose(): Promise<void> {
+    form.discardChanges();
+    setFormTarget(null);
+    await setUnfinishedLine(store, editor, null);
+  }
+
+  async function saveAndClose(): Promise<void> {
+    if (!hasInput) return discardAndClose();
+    const isSaved = await form.submitForm(lineFormSchema, (line, editedFields) =>
+      storedLine
+        ? updateLine(store, editor, lineId, editedFields)
+        : addLines(store, editor, line.sectionId, [{ ...line, id: lineId }]),
+    );
+    if (isSaved) await discardAndClose();
+  }
+
+  async function saveAndAddAnother(): Promise<void> {
+    if (!hasInput) return form.focusField('description');
+    const line = form.validateValues(lineFormSchema, values);
+    if (!line) return;
+
+    // The form clears before the write ends, so that the next line's first keystrokes are kept.
+    const pendingSave = addLines(store, editor, line.sectionId, [{ ...line, id: lineId }]);
+    form.discardChanges();
+    setFormTarget(createNewLineTarget(line.sectionId, line.type));
+    form.focusField('description');
+    try {
+      await pendingSave;
+    } catch (error) {
+      form.setValues(values);
+      throw error;
+    }
+  }
+
+  return {
+    form,
+    changeType: (type) => form.setValues(storedLine ? { type } : getTypeChange(values, type)),
+    applyTemplate(template) {
+      form.setValues({ ...template, unitPrice: formatNumberText(template.unitPrice, 'price') });
+      form.focusField('qty');
+    },
+    saveAndClose,
+    saveAndAddAnother,
+    async closeForm() {
+      if (hasInput && !lineFormSchema.safeParse(values).success) setFormTarget(null);
+      else await saveAndClose().finally(() => setFormTarget(null));
+    },
+    discardAndClose,
+  };
+}
