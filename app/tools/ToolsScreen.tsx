@@ -54,7 +54,7 @@ export function ToolsScreen({ navigation }: TabScreenProps<'Tools'>): ReactEleme
         header={
           hasTools ? (
             <FilterChips
-              minChipWidth={100}
+              minChipWidth={72}
               options={filterOptions}
               value={filter}
               onChange={setFilter}

@@ -55,4 +55,6 @@ export function ItemCard({
   );
 }
 
-const styles = StyleSheet.create({ title: { flexGrow: 1, flexShrink: 1, flexBasis: '40%' } });
+const styles = StyleSheet.create({
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: '40%', minWidth: 120 },
+});

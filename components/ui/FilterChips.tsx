@@ -48,7 +48,7 @@ export function FilterChips<Value extends string>({
         onLayout={(event) => chipOffsets.current.set(option.value, event.nativeEvent.layout.x)}
         style={[
           styles.chip,
-          wraps && { flexGrow: 1, minWidth: minChipWidth },
+          wraps && [styles.wrappingChip, { minWidth: minChipWidth }],
           isSelected && styles.selectedChip,
         ]}
       >
@@ -93,5 +93,6 @@ const useStyles = createStylesHook((palette) => ({
     borderColor: palette.divider,
     backgroundColor: palette.card,
   },
+  wrappingChip: { flexGrow: 1, paddingHorizontal: space.sm },
   selectedChip: { backgroundColor: palette.accentFill, borderColor: palette.accentFill },
 }));
