@@ -1,6 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 
+import { useOpenTool } from '@/app/tools/useOpenTool';
 import { createLazyAnimated } from '@/components/animated/createLazyAnimated';
 import { Bar } from '@/components/data/Bar';
 import { ItemCard } from '@/components/data/ItemCard';
@@ -27,14 +27,14 @@ export const ToolCostCard = memo(function ToolCostCard({
   toolCost,
   highestCost,
 }: ToolCostCardProps): ReactElement {
-  const navigation = useNavigation();
+  const openTool = useOpenTool();
   const formatMoney = useMoneyFormatter();
-  const { id, name, cost, recordCount, isDeleted } = toolCost;
+  const { name, cost, recordCount, isDeleted } = toolCost;
   return (
     <ItemCard
       title={name}
       accessory={<AppText variant="cardTitle">{formatMoney(cost)}</AppText>}
-      onPress={() => navigation.navigate('ToolDetail', { toolId: id })}
+      onPress={() => openTool(toolCost)}
     >
       <CostBar percent={cost === 0 ? 0 : Math.max(MIN_BAR_PERCENT, (cost / highestCost) * 100)} />
       <Inline>

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
 import { AddTile } from '@/components/buttons/AddTile';
@@ -10,9 +9,10 @@ import type { Job } from '@/models/job';
 
 import { ToolCard } from './ToolCard';
 import { ToolPickerSheet } from './ToolPickerSheet';
+import { useOpenTool } from './useOpenTool';
 
 export function JobToolsSection({ job }: { job: Job }): ReactElement {
-  const navigation = useNavigation();
+  const openTool = useOpenTool();
   const tools = useTools();
   const { assignTool } = useToolActions();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -25,11 +25,7 @@ export function JobToolsSection({ job }: { job: Job }): ReactElement {
   return (
     <Section title="Tools">
       {assignedTools.map((tool) => (
-        <ToolCard
-          key={tool.id}
-          tool={tool}
-          onPress={() => navigation.navigate('ToolDetail', { toolId: tool.id })}
-        />
+        <ToolCard key={tool.id} tool={tool} onPress={openTool} />
       ))}
       <AddTile label="Assign tool" onPress={() => setIsPickerOpen(true)} />
       {isPickerOpen && (

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { ToolThumbnail } from '@/app/photos/ToolThumbnail';
 import { InfoRow } from '@/components/data/InfoRow';
@@ -10,7 +10,12 @@ import type { Tool } from '@/models/tool';
 import { STATUS_APPEARANCE } from './statusAppearance';
 import { ToolStatusPill } from './ToolStatusPill';
 
-export function ToolCard({ tool, onPress }: { tool: Tool; onPress: () => unknown }): ReactElement {
+interface ToolCardProps {
+  tool: Tool;
+  onPress: (tool: Tool) => unknown;
+}
+
+export const ToolCard = memo(function ToolCard({ tool, onPress }: ToolCardProps): ReactElement {
   const job = useRow('jobs', tool.jobId ?? undefined);
   const holderName = job?.title ?? tool.borrowerName;
   return (
@@ -23,7 +28,7 @@ export function ToolCard({ tool, onPress }: { tool: Tool; onPress: () => unknown
           <ToolStatusPill status={tool.status} />
         </>
       }
-      onPress={onPress}
+      onPress={() => onPress(tool)}
     >
       {holderName !== null && (
         <InfoRow icon={STATUS_APPEARANCE[tool.status].icon} text={holderName} />
@@ -31,4 +36,4 @@ export function ToolCard({ tool, onPress }: { tool: Tool; onPress: () => unknown
       {tool.serial !== '' && <InfoRow icon="tag" text={tool.serial} />}
     </ItemCard>
   );
-}
+});

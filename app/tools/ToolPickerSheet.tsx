@@ -59,7 +59,7 @@ export function ToolPickerSheet({
           ) : undefined
         }
         empty={tools.length === 0 ? empty : noMatches}
-        renderItem={(tool) => <ToolCard tool={tool} onPress={() => pickTool(tool)} />}
+        renderItem={(tool) => <ToolCard tool={tool} onPress={pickTool} />}
       />
     </BottomSheet>
   );

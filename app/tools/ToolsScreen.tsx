@@ -11,6 +11,7 @@ import { useToolList } from '@/hooks/tools/useToolList';
 import type { ToolStatus } from '@/models/tool';
 
 import { ToolCard } from './ToolCard';
+import { useOpenTool } from './useOpenTool';
 
 const EMPTY_FILTER_TITLES: Record<ToolStatus, string> = {
   available: 'No tools are available',
@@ -22,6 +23,7 @@ const EMPTY_FILTER_TITLES: Record<ToolStatus, string> = {
 export function ToolsScreen({ navigation }: TabScreenProps<'Tools'>): ReactElement {
   const { hasTools, visibleTools, filter, filterOptions, setFilter, prepareNewTool } =
     useToolList();
+  const openTool = useOpenTool();
 
   function openNewTool(): void {
     prepareNewTool();
@@ -62,12 +64,7 @@ export function ToolsScreen({ navigation }: TabScreenProps<'Tools'>): ReactEleme
           ) : undefined
         }
         empty={emptyState}
-        renderItem={(tool) => (
-          <ToolCard
-            tool={tool}
-            onPress={() => navigation.navigate('ToolDetail', { toolId: tool.id })}
-          />
-        )}
+        renderItem={(tool) => <ToolCard tool={tool} onPress={openTool} />}
       />
       {hasTools && <AddButton label="New tool" onPress={openNewTool} />}
     </Screen>
