@@ -1,11 +1,20 @@
-import { act, screen } from '@testing-library/react-native';
+import { NavigationContainer } from '@react-navigation/native';
+import { act, render, screen } from '@testing-library/react-native';
 import { Camera } from 'expo-camera';
+import { useState } from 'react';
 import { AppState, Linking } from 'react-native';
 
+import { LogoField } from '@/app/photos/LogoField';
+import { ProSection } from '@/app/pro/ProSection';
+import { AppFrame } from '@/components/layout/AppFrame';
+import { LocalStoreContext } from '@/context/localStore';
+import { ServicesContext } from '@/context/services';
+import { OpenUpgradeContext } from '@/context/upgrade';
 import { createLocalBilling } from '@/dev/localBilling';
 import { FREE_ENTITLEMENT } from '@/models/entitlement';
 import { UserError } from '@/models/userError';
 import { hasPro } from '@/services/limits';
+import { entitlementState } from '@/store/entitlementState';
 import { buildJob } from '@/test/support/factories';
 import { setNextPickedImage } from '@/test/support/fakes/expo-image-picker';
 import { createJpeg, describeImage, UPRIGHT_PHOTO } from '@/test/support/images';
@@ -19,6 +28,7 @@ import {
   runAndFlush,
   startAsGuest,
 } from '@/test/support/phoneApp';
+import { openTestStore } from '@/test/support/testStore';
 
 function createBilling(overrides) {
   return { ...createLocalBilling(async () => 'succeed'), ...overrides };
@@ -37,6 +47,38 @@ async function startOnUpgradeScreen(billing) {
   await startOnJob({ photoCount: 3, billing });
   await pressButtons('Add after photo');
 }
+
+async function renderInFrame(element, billing = null) {
+  const store = await openTestStore({ id: 'guest' });
+  entitlementState.setState(FREE_ENTITLEMENT);
+  render(
+    <ServicesContext value={{ billing }}>
+      <LocalStoreContext value={store}>
+        <OpenUpgradeContext value={jest.fn()}>
+          <AppFrame>
+            <NavigationContainer>{element}</NavigationContainer>
+          </AppFrame>
+        </OpenUpgradeContext>
+      </LocalStoreContext>
+    </ServicesContext>,
+  );
+  await runAndFlush(() => {});
+}
+
+function LogoForm() {
+  const [logoId, setLogoId] = useState(null);
+  return <LogoField value={logoId} onChange={setLogoId} />;
+}
+
+test('a removed logo keeps its file for sent versions', async () => {
+  setNextPickedImage(await createJpeg());
+  await renderInFrame(<LogoForm />);
+  await pressButtons('Choose logo');
+  await screen.findByLabelText('Company logo');
+  await pressButtons('Remove logo');
+  expect(screen.queryByLabelText('Company logo')).toBeNull();
+  expect(listMediaFiles({ id: 'guest' })).toHaveLength(1);
+});
 
 describe('photos', () => {
   test('a photo from the camera is stored upright', async () => {
@@ -102,6 +144,15 @@ describe('Pro', () => {
     await startOnUpgradeScreen(null);
     expect(await screen.findByText(/There is no store/)).toBeOnTheScreen();
     expect(screen.queryByText('Subscribe')).toBeNull();
+  });
+
+  test.each([
+    [true, 'Pro'],
+    [false, 'No subscription found'],
+  ])('restoring purchases with isPro=%s shows "%s"', async (isPro, expectedText) => {
+    await renderInFrame(<ProSection />, { restore: async () => ({ ...FREE_ENTITLEMENT, isPro }) });
+    await pressButtons('Restore purchases');
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 
   test('the first screen has Pro although the store has not answered', async () => {
