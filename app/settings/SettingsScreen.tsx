@@ -1,6 +1,7 @@
 import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
 
+import { AccountSection } from '@/app/auth/AccountSection';
 import type { TabScreenProps } from '@/app/navigation/types';
 import { ProSection } from '@/app/pro/ProSection';
 import { MenuRow } from '@/components/data/MenuRow';
@@ -52,6 +53,7 @@ export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>): Reac
             onPress={() => navigation.navigate('EstimateNumbers')}
           />
         </Section>
+        <AccountSection />
         <ProSection />
         <AppText variant="detail" tone="muted" align="center">
           Chalkbid {Constants.expoConfig?.version}

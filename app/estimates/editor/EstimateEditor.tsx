@@ -1,6 +1,7 @@
 import { useCallback, useMemo, type ReactElement } from 'react';
 
 import { ESTIMATE_STATUS_PILLS } from '@/app/estimates/labels';
+import { GuestBackupNotice } from '@/app/auth/GuestBackupNotice';
 import type { ScreenProps } from '@/app/navigation/types';
 import { ButtonBar } from '@/components/buttons/ButtonBar';
 import { MenuRow } from '@/components/data/MenuRow';
@@ -103,6 +104,7 @@ export function EstimateEditor({
         </>
       }
     >
+      <GuestBackupNotice isSent={status === 'sent'} />
       <LineList
         {...scrollProps}
         editor={editor}
