@@ -40,7 +40,7 @@ export function AccountFormScreen({
       <ScrollArea>
         <View style={styles.column}>
           <Card>
-            <View style={styles.form}>
+            <View role="form" style={styles.form}>
               <AppText tone="muted">{introduction}</AppText>
               {children}
               {form.formError !== null && <Banner kind="error" message={form.formError} />}

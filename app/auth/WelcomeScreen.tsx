@@ -10,6 +10,7 @@ import { ScrollArea } from '@/components/layout/ScrollArea';
 import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { createStylesHook } from '@/context/theme';
+import { useKeptCopies } from '@/hooks/account/useKeptCopies';
 import { continueAsGuest } from '@/services/account/session';
 import { space } from '@/styles/tokens';
 
@@ -23,6 +24,7 @@ const BENEFITS: [IconName, string][] = [
 
 export function WelcomeScreen(): ReactElement {
   const styles = useStyles();
+  const { copies } = useKeptCopies();
   const navigation = useNavigation();
   return (
     <SafeAreaView edges={['top', 'bottom']} style={styles.screen}>
@@ -37,14 +39,16 @@ export function WelcomeScreen(): ReactElement {
               Jobs, estimates and tools for your trade
             </AppText>
           </Column>
-          <Column gap="md">
-            {BENEFITS.map(([icon, text]) => (
-              <Inline key={icon} gap="md">
-                <Icon name={icon} />
-                <AppText style={styles.benefit}>{text}</AppText>
-              </Inline>
-            ))}
-          </Column>
+          {copies.length === 0 && (
+            <Column gap="md">
+              {BENEFITS.map(([icon, text]) => (
+                <Inline key={icon} gap="md">
+                  <Icon name={icon} />
+                  <AppText style={styles.benefit}>{text}</AppText>
+                </Inline>
+              ))}
+            </Column>
+          )}
         </View>
         <View style={styles.buttons}>
           <KeptCopyList />

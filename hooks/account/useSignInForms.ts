@@ -7,20 +7,30 @@ import {
   resetCodeRequestSchema,
   resetPasswordRequestSchema,
   signupRequestSchema,
+  type AuthResponse,
   type Credentials,
   type ResetCodeRequest,
   type ResetPasswordRequest,
 } from '@/models/account';
-import { completeSignIn } from '@/services/account/authentication';
+import { openAccount } from '@/services/account/accountCopies';
 import { logIn, requestResetCode, resetPassword, signUp } from '@/services/api/accountApi';
 import type { HttpClient } from '@/services/api/httpClient';
 import type { LocalStore } from '@/store/localStore';
+import { getSession } from '@/store/sessionState';
 
 import { useAccountForm, type AccountForm } from './useAccountForm';
 import { useHttpClient, useSession } from './useSession';
 
 /** Not a route param, which would put the address in the browser's history. */
 const typedEmails = new WeakMap<LocalStore, string>();
+
+async function completeSignIn({ accountId, email, token }: AuthResponse): Promise<void> {
+  const previousAccount = getSession().account;
+  await openAccount({ id: accountId, email }, token);
+  if (previousAccount && previousAccount.id !== accountId) {
+    showToast(`The copy of ${previousAccount.email} is kept. Sign out to open it.`);
+  }
+}
 
 /** A form that starts with the address typed into the previous one. */
 function useEmailForm<Fields extends object, Output extends object>(

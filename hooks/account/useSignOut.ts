@@ -3,19 +3,26 @@ import { showToast } from '@/hooks/core/toast';
 import { useBusyState } from '@/hooks/core/useBusyState';
 import { closeAccount, closeAndRemoveAccount } from '@/services/account/accountCopies';
 import { prepareSignOut, revokeToken } from '@/services/account/authentication';
+import { syncState } from '@/services/account/syncState';
 import type { WorkCounts } from '@/services/sync/workCounts';
 import { describeError } from '@/utils/errors';
 
 import { useHttpClient, useSession } from './useSession';
 
-function createSignOutQuestion(unsynced: WorkCounts): DialogRequest<'keep' | 'remove'> {
-  const isBackedUp = unsynced.total === 0;
-  const summary = isBackedUp
+function describeBackup(unsynced: WorkCounts): string {
+  if (unsynced.total > 0) {
+    return `Not backed up yet: ${unsynced.description}. Removing the copy loses these changes.`;
+  }
+  const { phase, lastSyncedAt } = syncState.getState().status;
+  return phase === 'idle' && lastSyncedAt !== null
     ? 'All your work is backed up.'
-    : `Not backed up yet: ${unsynced.description}. Removing the copy loses these changes.`;
+    : "Nothing has changed since the last sync, but your backup can't be checked right now.";
+}
+
+function createSignOutQuestion(unsynced: WorkCounts): DialogRequest<'keep' | 'remove'> {
   return {
     title: 'Keep a copy on this device?',
-    message: `${summary}\n\nAnyone who uses this device can open a kept copy.`,
+    message: `${describeBackup(unsynced)}\n\nAnyone who uses this device can open a kept copy.`,
     choices: [
       { value: 'keep', label: 'Keep a copy' },
       { value: 'remove', label: 'Remove from this device', variant: 'danger' },

@@ -8,6 +8,7 @@ import { useErrorReporter } from '@/hooks/core/useErrorReporter';
 import { useStoreSelector } from '@/hooks/core/useStoreSelector';
 import type { Estimate } from '@/models/estimate';
 import type { ReplacedVersion } from '@/models/replacedVersion';
+import { requestSync } from '@/services/account/backgroundSync';
 import {
   describeRefusedRow,
   describeReplacedVersion,
@@ -57,7 +58,10 @@ export function useRefusedRow(refused: RefusedRow): RefusedRowControls {
       confirmLabel: 'Discard',
       destructive: true,
     });
-    if (isConfirmed) await discardRefusedRow(store, refused);
+    if (!isConfirmed) return;
+    await discardRefusedRow(store, refused);
+    // Removing a row is not an edit, so nothing else would refresh the status.
+    await requestSync();
   }
 
   return { description, discardChange };

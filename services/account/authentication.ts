@@ -1,10 +1,10 @@
-import type { AuthResponse, Credentials } from '@/models/account';
+import type { Credentials } from '@/models/account';
 import type { LocalStore } from '@/store/localStore';
 
 import { deleteAccount, logIn, logOut } from '../api/accountApi';
 import { createHttpClient, type HttpClient } from '../api/httpClient';
 import { countUnsyncedWork, type WorkCounts } from '../sync/workCounts';
-import { closeAndRemoveAccount, openAccount } from './accountCopies';
+import { closeAndRemoveAccount } from './accountCopies';
 import { requestSync } from './backgroundSync';
 import { keepWorkAsGuest } from './guestWork';
 
@@ -19,10 +19,6 @@ interface DeletionOptions {
 /** Does not wait for the server. A token that it never hears about expires by itself. */
 export function revokeToken(client: HttpClient): void {
   logOut(client).catch(() => undefined);
-}
-
-export function completeSignIn({ accountId, email, token }: AuthResponse): Promise<void> {
-  return openAccount({ id: accountId, email }, token);
 }
 
 /** Tries briefly to push what is waiting, then returns what is still unsynced. */

@@ -1,18 +1,20 @@
 import { UserError } from '@/models/userError';
 import type { Renumbering } from '@/rules/guestNumbers';
 import { GUEST_STORE_ID, type LocalStore } from '@/store/localStore';
-import type { GuestWork, Session } from '@/store/sessionState';
+import type { GuestWork } from '@/store/sessionState';
 
 import type { HttpClient } from '../api/httpClient';
 import { countWork } from '../sync/workCounts';
 import { requestSync } from './backgroundSync';
 import { loadSyncEngine } from './loadSyncEngine';
-import { runSessionTask, updateSession } from './session';
+import { readStoredSession, runSessionTask, updateSession } from './session';
 import { removeStore, runWithStore } from './stores';
 import { syncState } from './syncState';
 
-function assertStoreIsOpen(session: Session, accountStore: LocalStore): void {
-  if (session.store !== accountStore) throw new UserError('You are no longer signed in.');
+/** Reads the stored session, which another tab can change while a session task awaits the server. */
+async function assertAccountIsOpen(accountStore: LocalStore): Promise<void> {
+  const { account } = await readStoredSession();
+  if (account?.id !== accountStore.id) throw new UserError('You are no longer signed in.');
 }
 
 /** Returns null if `guestStore` is empty. */
@@ -37,11 +39,12 @@ export async function uploadGuestWork(
     const engine = await loadSyncEngine();
     // A long first pull runs here, where it reports progress and does not block a sign-out.
     await requestSync();
-    return await runSessionTask(async (session) => {
-      assertStoreIsOpen(session, accountStore);
+    return await runSessionTask(async () => {
+      await assertAccountIsOpen(accountStore);
       const renumberings = await runWithStore(GUEST_STORE_ID, (guestStore) =>
         engine.copyGuestStore(guestStore, accountStore, client),
       );
+      await assertAccountIsOpen(accountStore);
       await removeStore(GUEST_STORE_ID);
       await updateSession({ guestWork: null });
       return renumberings;
@@ -55,12 +58,13 @@ export async function uploadGuestWork(
 export async function keepWorkAsGuest(accountStore: LocalStore, client: HttpClient): Promise<void> {
   const engine = await loadSyncEngine();
   await engine.downloadAccount(accountStore, client);
-  await runSessionTask(async (session) => {
-    assertStoreIsOpen(session, accountStore);
+  await runSessionTask(async () => {
+    await assertAccountIsOpen(accountStore);
     const guestWork = await runWithStore(GUEST_STORE_ID, async (guestStore) => {
       await engine.copyAccountStore(accountStore, guestStore, client);
       return readGuestWork(guestStore);
     });
+    await assertAccountIsOpen(accountStore);
     await updateSession({ guestWork });
   });
 }

@@ -23,8 +23,12 @@ function extractStoredSession(session: StoredSession): StoredSession {
   return { mode, account, guestWork, keptCopies };
 }
 
+export async function readStoredSession(): Promise<StoredSession> {
+  return (await readSetting<StoredSession>(SESSION_KEY)) ?? FIRST_LAUNCH_SESSION;
+}
+
 async function readSessionFields(): Promise<SessionFields> {
-  const stored = (await readSetting<StoredSession>(SESSION_KEY)) ?? FIRST_LAUNCH_SESSION;
+  const stored = await readStoredSession();
   const storedToken = await readToken();
   const isOwnToken = storedToken !== null && storedToken.accountId === stored.account?.id;
   return { ...stored, token: isOwnToken ? storedToken.token : null };

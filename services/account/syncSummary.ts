@@ -38,9 +38,9 @@ function getTitle(facts: SyncFacts): string {
   const problemTitle = PROBLEM_TITLES[facts.phase];
   if (problemTitle) return problemTitle;
   if (facts.progress?.direction === 'upload') return 'Backing up your work';
-  if (facts.progress || facts.lastSyncedAt === null) return 'Restoring your work';
+  if (facts.progress) return 'Restoring your work';
   if (facts.isAddingGuestWork) return 'Adding your guest work';
-  if (facts.phase === 'syncing') return 'Syncing';
+  if (facts.phase === 'syncing' || facts.lastSyncedAt === null) return 'Syncing';
   if (facts.hasRefusedRows) return 'Some changes were refused';
   return checkIsBackedUp(facts) ? 'Everything is backed up' : 'Waiting to sync';
 }
