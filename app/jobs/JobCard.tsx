@@ -20,10 +20,11 @@ interface JobCardProps {
   onPress: (job: Job) => unknown;
 }
 
-function formatJobDates({ startDate, endDate }: Job): string {
+function formatJobDates({ startDate, endDate }: Job, isOverdue: boolean): string {
   const { formatDay } = getDeviceLocale();
-  if (startDate === null) return endDate === null ? '' : `Until ${formatDay(endDate)}`;
-  if (endDate === null) return `From ${formatDay(startDate)}`;
+  if (endDate === null) return startDate === null ? '' : `From ${formatDay(startDate)}`;
+  if (isOverdue) return `Overdue · due ${formatDay(endDate)}`;
+  if (startDate === null) return `Until ${formatDay(endDate)}`;
   if (startDate === endDate) return formatDay(startDate);
   return `${formatDay(startDate)} – ${formatDay(endDate)}`;
 }
@@ -34,8 +35,8 @@ export const JobCard = memo(function JobCard({
   onPress,
 }: JobCardProps): ReactElement {
   const valueText = useJobValueText(job.id);
-  const datesText = formatJobDates(job);
   const isOverdue = isJobOverdue(job, useToday());
+  const datesText = formatJobDates(job, isOverdue);
   return (
     <ItemCard
       title={job.title}
@@ -57,13 +58,7 @@ export const JobCard = memo(function JobCard({
       </InfoRow>
       {job.siteAddress !== '' && <InfoRow icon="place" text={joinLines(job.siteAddress)} />}
       {datesText !== '' && (
-        <InfoRow icon={isOverdue ? 'event-busy' : 'event'} text={datesText} isWarning={isOverdue}>
-          {isOverdue && (
-            <AppText variant="label" tone="danger">
-              Overdue
-            </AppText>
-          )}
-        </InfoRow>
+        <InfoRow icon={isOverdue ? 'event-busy' : 'event'} text={datesText} isWarning={isOverdue} />
       )}
     </ItemCard>
   );

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 
 import { createNewEstimateParams } from '@/app/estimates/newEstimate';
 import type { ScreenProps } from '@/app/navigation/types';
@@ -37,6 +38,8 @@ function JobForm({ navigation, route, editedJob }: JobFormProps): ReactElement {
     const job = await saveJob();
     if (!job) return;
     showJobDetail(job.id);
+    // Browser history records one state per task, and Back needs an entry for the job.
+    if (Platform.OS === 'web') await new Promise((resolve) => setTimeout(resolve));
     navigation.navigate('EstimateEditor', createNewEstimateParams(job.id));
   }
 

@@ -2,6 +2,7 @@ import { useEffect, useMemo, useState } from 'react';
 
 import { useStoreSelector } from '@/hooks/core/useStoreSelector';
 import type { Job } from '@/models/job';
+import { buildCustomerIndex } from '@/services/entities/jobCustomers';
 import {
   buildJobSearchIndex,
   countJobs,
@@ -35,7 +36,10 @@ export function useJobList(): JobListState {
   const [filter, setFilter] = useState<JobFilter>('active');
 
   useEffect(() => {
-    const timer = setTimeout(() => buildJobSearchIndex(jobs), INDEXING_DELAY_MS);
+    const timer = setTimeout(() => {
+      buildJobSearchIndex(jobs);
+      buildCustomerIndex(jobs);
+    }, INDEXING_DELAY_MS);
     return () => clearTimeout(timer);
   }, [jobs]);
 

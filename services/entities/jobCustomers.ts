@@ -12,6 +12,11 @@ const getNameKey = memoizeByIdentity((job: Job) => createComparisonKey(job.custo
 const groupJobsByName = memoizeByIdentity((jobs: readonly Job[]) => groupByKey(jobs, getNameKey));
 const getCustomers = memoizeByIdentity(identifyCustomers);
 
+/** Optional: moves the cost of grouping `jobs` ahead of the first suggestion. */
+export function buildCustomerIndex(jobs: readonly Job[]): void {
+  groupJobsByName(jobs);
+}
+
 /** Returns up to `maxCount` customers: those named exactly `typedName`, then in `jobs` order. */
 export function suggestCustomers(
   jobs: readonly Job[],

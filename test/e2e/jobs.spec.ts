@@ -70,6 +70,27 @@ test('the form starts in Title, and Next moves through the customer fields', asy
   await expect(getField(page, 'Site address')).toBeFocused();
 });
 
+const BACK_ACTIONS = {
+  'the Back button': (page) => pressButtons(page, 'Back'),
+  "the browser's Back": (page) => page.goBack(),
+};
+
+for (const [actionName, goBack] of Object.entries(BACK_ACTIONS)) {
+  test(`after "Save and add estimate", ${actionName} leads to the job and then the list`, async ({
+    page,
+  }) => {
+    await startAsGuest(page);
+    await pressButtons(page, 'New job');
+    await fillFields(page, { Title: 'Bathroom', 'Customer name': 'Ada Stone' });
+    await pressButtons(page, 'Save and add estimate');
+    await expect(getButton(page, 'Preview PDF')).toBeVisible();
+    await goBack(page);
+    await expectStage(page, 'Quotation');
+    await goBack(page);
+    await expect(getButton(page, 'Active 1')).toBeVisible();
+  });
+}
+
 test('a double tap on Save makes one job', async ({ page }) => {
   await startAsGuest(page);
   await pressButtons(page, 'New job');
@@ -98,22 +119,25 @@ test('archived jobs are listed under their filter only, paid apart from not won'
   ]);
 });
 
-test('a card shows the customer, value, place and dates, and marks an overdue job', async ({
-  page,
-}) => {
+test('a card shows the customer, value, place and dates', async ({ page }) => {
   await startWithData(page, async (transaction) => {
     const fields = {
       siteAddress: '4 Oak Lane\nYork',
-      startDate: '2020-03-02',
-      endDate: '2020-03-06',
+      startDate: '2099-03-02',
+      endDate: '2099-03-06',
     };
     const job = await transaction.insertRow('jobs', buildJob(fields));
     const estimate = await transaction.insertRow('estimates', buildEstimate(job.id));
     await transaction.insertRow('estimateLines', buildLine(estimate.id));
   });
   await expect(getButton(page, /^Bathroom/)).toHaveAccessibleName(
-    'Bathroom renovation Quotation Ada Stone $360.00 4 Oak Lane, York Mar 2, 2020 – Mar 6, 2020 Overdue',
+    'Bathroom renovation Quotation Ada Stone $360.00 4 Oak Lane, York Mar 2, 2099 – Mar 6, 2099',
   );
+});
+
+test('a card marks a job that is past its planned end', async ({ page }) => {
+  await startWithJobs(page, { stage: 'in_progress', endDate: '2020-03-06' });
+  await expect(getButton(page, /^Bathroom/)).toContainText('Overdue · due Mar 6, 2020');
 });
 
 test('"New job" at the free limit opens the upgrade screen', async ({ page }) => {
@@ -156,6 +180,16 @@ for (const timezoneId of ['America/Los_Angeles', 'Europe/Warsaw', 'Pacific/Auckl
 
 test.describe('on a tablet', () => {
   test.use({ viewport: { width: 820, height: 1180 } });
+
+  test("the browser's Back from a new job's estimate shows the job", async ({ page }) => {
+    await startAsGuest(page);
+    await pressButtons(page, 'New job');
+    await fillFields(page, { Title: 'Boiler', 'Customer name': 'Sam Reed' });
+    await pressButtons(page, 'Save and add estimate');
+    await expect(page).toHaveURL(/estimates/);
+    await page.goBack();
+    await expect(page.getByRole('heading', { name: 'Boiler' })).toBeVisible();
+  });
 
   test('a saved job opens beside the list', async ({ page }) => {
     await startWithJobs(page, { title: 'Patio' });

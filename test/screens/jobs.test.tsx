@@ -180,6 +180,23 @@ test('deleting says what goes with the job, and returns to the list', async () =
   expect(screen.getByText('No jobs yet')).toBeOnTheScreen();
 });
 
+test.each([
+  ['phone', 390, 844],
+  ['tablet', 820, 1180],
+])(
+  'on a %s, Back from the estimate of a new job shows that job',
+  async (_device, width, height) => {
+    setWindowSize(width, height);
+    await startAsGuest();
+    await pressButtons('New job');
+    await fillFields({ Title: 'Boiler', 'Customer name': 'Ada Stone' });
+    await pressButtons('Save and add estimate');
+    expect(await screen.findByRole('button', { name: 'Preview PDF' })).toBeOnTheScreen();
+    await pressButtons('Back');
+    expect(screen.getByRole('heading', { name: 'Boiler' })).toBeOnTheScreen();
+  },
+);
+
 test('a tablet shows the list beside the job', async () => {
   setWindowSize(820, 1180);
   await startOnJob();
