@@ -7,7 +7,7 @@ import { hashText } from './hash';
 
 const METADATA_FIELDS = new Set(Object.keys(rowMetadataSchema.shape));
 
-export interface MergeResult {
+interface MergeResult {
   /** One of the two rows passed in. */
   winner: Row;
   /** Set when the losing row held a user's edit that the winner had not seen. */

@@ -12,7 +12,7 @@ export interface NumberGrant {
   numbers: number[];
 }
 
-export interface AccountNumbering {
+interface AccountNumbering {
   nextEstimateNo: number;
   minimumEstimateNo: number;
   numberGrants: NumberGrant[];

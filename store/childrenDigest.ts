@@ -35,13 +35,14 @@ async function listDescendants(
   parent: ParentKey,
   estimates: Row<'estimates'>[],
 ): Promise<Row[]> {
+  const childEstimates = estimates.filter(
+    ({ jobId }) => parent.table === 'jobs' && jobId === parent.id,
+  );
   const rowGroups = await Promise.all([
     ...CHILD_TABLES[parent.table].map((table) => reader.listChildRows(table, parent.id)),
-    ...estimates
-      .filter((estimate) => parent.table === 'jobs' && estimate.jobId === parent.id)
-      .map(({ id }) => listDescendants(reader, { table: 'estimates', id }, [])),
+    ...childEstimates.map(({ id }) => listDescendants(reader, { table: 'estimates', id }, [])),
   ]);
-  return rowGroups.flat();
+  return [...childEstimates, ...rowGroups.flat()];
 }
 
 /** Hashes, for each of `parents`, the user edits of all rows that its deletion hides. */

@@ -21,7 +21,7 @@ import type { HttpClient } from '../api/httpClient';
 import { keepReplacedVersion } from './replacedVersions';
 import { syncStore } from './syncStore';
 
-export interface CopyWorkOptions {
+interface CopyWorkOptions {
   guestStore: LocalStore;
   /** Authenticated as the account of the account's store. */
   client: HttpClient;

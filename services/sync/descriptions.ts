@@ -28,7 +28,7 @@ const TABLE_LABELS: Record<TableName, string> = {
   replacedVersions: 'Replaced version',
 };
 
-export interface FieldDifference {
+interface FieldDifference {
   label: string;
   replacedValue: string;
   currentValue: string;

@@ -28,7 +28,7 @@ export interface SyncProgress {
   fraction: number;
 }
 
-export interface SyncOptions {
+interface SyncOptions {
   pageSize?: number;
   /** Once it is aborted, no request is sent and no reply is applied. */
   signal?: AbortSignal;

@@ -14,7 +14,7 @@ import {
   syncInOrder,
   syncUntilReplyIsLost,
 } from '@/test/support/syncDevices';
-import { buildCompany, buildTool } from '@/test/support/syncFixtures';
+import { buildCompany, buildSentVersion, buildTool } from '@/test/support/syncFixtures';
 import { startTestServer } from '@/test/support/testServer';
 
 let server, accountId, client, phone, tablet, job, estimate, line, tool;
@@ -136,8 +136,19 @@ describe('a deleted job', () => {
     expect(listVersions(phone)).toEqual([]);
   });
 
-  test('is listed when it hides a line that its deletion had not seen', async () => {
-    await phone.insertRow('estimateLines', buildLine(estimate.id));
+  test.each([
+    ['a new line', () => phone.insertRow('estimateLines', buildLine(estimate.id))],
+    ['an edited line', () => phone.updateRow('estimateLines', line.id, { qty: 1000 })],
+    ['a new estimate', () => phone.insertEstimate({ jobId: job.id })],
+    ['an edited estimate', () => phone.updateRow('estimates', estimate.id, { note: 'Grout' })],
+    ['a sent version', () => phone.insertRow('sentVersions', buildSentVersion(estimate))],
+    [
+      'a photo',
+      () =>
+        phone.insertRow('jobPhotos', { jobId: job.id, kind: 'after', mediaId: 'm', takenAt: 0 }),
+    ],
+  ])('is listed when it hides %s that its deletion had not seen', async (_name, makeEdit) => {
+    await makeEdit();
     await deleteJob(tablet.store, job.id);
     await syncBothDevices();
     expect(await describeFirstVersion(phone)).toMatchObject({
