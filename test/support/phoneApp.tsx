@@ -1,5 +1,6 @@
 // Drives the whole app under the iOS and Android presets, through the phone's own adapters.
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { Picker } from '@react-native-picker/picker';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { ActionSheetIOS, Platform } from 'react-native';
 
@@ -103,6 +104,14 @@ export async function pickDay(label, day) {
     await selectPickerDay(openPicker.mock.lastCall[0], day);
     openPicker.mockRestore();
   }
+}
+
+/** Chooses `value` in the SelectField `label`. */
+export async function selectOption(label, value) {
+  if (Platform.OS === 'ios') await pressButtons(label);
+  const picker = screen.UNSAFE_getAllByType(Picker).find(({ props }) => props.accessibilityLabel === label);
+  await runAndFlush(() => picker.props.onValueChange(value));
+  if (Platform.OS === 'ios') await pressButtons('Choose');
 }
 
 export async function openTab(name) {
