@@ -7,6 +7,8 @@ import type { FieldBinding } from '@/hooks/core/useFormState';
 
 import { FieldFrame, useFieldStyles } from './FieldFrame';
 
+const IS_WEB = Platform.OS === 'web';
+
 export interface TextFieldProps
   extends FieldBinding<string>, Omit<TextInputProps, 'value' | 'onChange' | 'style'> {
   label: string;
@@ -30,6 +32,7 @@ export function TextField({
   onSubmit,
   leading,
   trailing,
+  selectTextOnFocus,
   ...inputProps
 }: TextFieldProps): ReactElement {
   const fieldStyles = useFieldStyles();
@@ -62,7 +65,10 @@ export function TextField({
         {...returnKeyProps}
         {...inputProps}
         onChangeText={onChange}
+        selectTextOnFocus={selectTextOnFocus && !IS_WEB}
         onFocus={(event) => {
+          // react-native-web selects after a timeout, by when a first digit may have been typed.
+          if (selectTextOnFocus && IS_WEB) (event.target as unknown as HTMLInputElement).select();
           setIsFocused(true);
           inputProps.onFocus?.(event);
         }}
@@ -70,7 +76,12 @@ export function TextField({
           setIsFocused(false);
           inputProps.onBlur?.(event);
         }}
-        style={[fieldStyles.input, styles.input, inputProps.multiline && styles.multiline]}
+        style={[
+          fieldStyles.input,
+          styles.input,
+          inputProps.multiline && styles.multiline,
+          inputProps.multiline && !onNext && styles.paragraph,
+        ]}
       />
       {trailing}
     </FieldFrame>
@@ -80,6 +91,7 @@ export function TextField({
 const styles = StyleSheet.create({
   // The frame draws the focus ring.
   input: { outlineStyle: 'solid', outlineWidth: 0 },
+  paragraph: { minHeight: 72 },
   multiline: {
     maxHeight: 180,
     textAlignVertical: 'top',

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { ButtonBar } from '@/components/buttons/ButtonBar';
 import { TextButton } from '@/components/buttons/TextButton';
@@ -14,6 +15,7 @@ import {
 } from '@/services/entities/unfinishedLine';
 import { selectIsNumberRepeated, selectStatusById } from '@/store/estimateSelectors';
 import { selectLocalValue } from '@/store/selectors';
+import { contentColumn, space } from '@/styles/tokens';
 
 /** Says, before any edit, what an edit will do to a sent, accepted or rejected estimate. */
 export function SentNotice({ estimateId }: { estimateId: string }): ReactElement | null {
@@ -27,6 +29,7 @@ export function SentNotice({ estimateId }: { estimateId: string }): ReactElement
   return <Banner message={`${summary}. Editing it returns it to draft.`} />;
 }
 
+/** Pinned above the list, so that it shows wherever the edit was made. */
 export function ReturnedToDraftNotice({ estimateId }: { estimateId: string }): ReactElement | null {
   const status = useStoreSelector((state) => selectStatusById(state, estimateId));
   const recordedStatus = useStoreSelector(
@@ -34,10 +37,12 @@ export function ReturnedToDraftNotice({ estimateId }: { estimateId: string }): R
   );
   if (status === recordedStatus) return null;
   return (
-    <Banner
-      kind="warning"
-      message={`Changed since it was ${recordedStatus}, so it is a draft again.`}
-    />
+    <View style={styles.pinned}>
+      <Banner
+        kind="warning"
+        message={`Changed since it was ${recordedStatus}, so it is a draft again.`}
+      />
+    </View>
   );
 }
 
@@ -87,3 +92,7 @@ export function UnfinishedLineNotice({
     </Banner>
   );
 }
+
+const styles = StyleSheet.create({
+  pinned: { ...contentColumn, paddingHorizontal: space.lg, paddingVertical: space.xs },
+});

@@ -84,26 +84,24 @@ export function EstimateEditor({
         )
       }
       footer={
-        <>
-          <ReturnedToDraftNotice estimateId={estimateId} />
-          <Column>
-            <PinnedTotal editor={editor} onPress={scrollToTotals} />
-            <ButtonBar
-              secondary={{
-                label: 'Preview PDF',
-                onPress: () => sendFlow.runWhenReady(openPreview),
-              }}
-              primary={{
-                label: 'Send',
-                icon: 'send',
-                isBusy: sendFlow.isSending,
-                onPress: () => sendFlow.runWhenReady(sendFlow.sendEstimate),
-              }}
-            />
-          </Column>
-        </>
+        <Column>
+          <PinnedTotal editor={editor} onPress={scrollToTotals} />
+          <ButtonBar
+            secondary={{
+              label: 'Preview PDF',
+              onPress: () => sendFlow.runWhenReady(openPreview),
+            }}
+            primary={{
+              label: 'Send',
+              icon: 'send',
+              isBusy: sendFlow.isSending,
+              onPress: () => sendFlow.runWhenReady(sendFlow.sendEstimate),
+            }}
+          />
+        </Column>
       }
     >
+      <ReturnedToDraftNotice estimateId={estimateId} />
       <GuestBackupNotice isSent={status === 'sent'} />
       <LineList
         {...scrollProps}

@@ -1,5 +1,5 @@
 import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { LineSheet } from '@/app/estimates/line/LineSheet';
 import { PricePickerSheet } from '@/app/prices/PricePickerSheet';
@@ -48,7 +48,7 @@ export function LineList({
   header,
   children,
   listRef,
-  followContentSize,
+  reportHeight,
   onReorder,
   onOpenPriceList,
 }: LineListProps): ReactElement {
@@ -127,13 +127,18 @@ export function LineList({
             No lines yet. Add the labor and materials for this job.
           </AppText>
         }
-        ListFooterComponent={footer}
+        ListFooterComponent={
+          <View onLayout={(event) => reportHeight('footer', event.nativeEvent.layout.height)}>
+            {footer}
+          </View>
+        }
         initialNumToRender={12}
         maxToRenderPerBatch={20}
         // Clipping detaches off-screen views on Android, which blurs the inputs in the footer.
         removeClippedSubviews={false}
         keyboardShouldPersistTaps="handled"
-        onContentSizeChange={followContentSize}
+        onLayout={(event) => reportHeight('viewport', event.nativeEvent.layout.height)}
+        onContentSizeChange={(_width, height) => reportHeight('content', height)}
         contentContainerStyle={styles.content}
       />
       {formTarget && (
