@@ -1,7 +1,20 @@
 import totalsCases from '@/test/cases/totals.json';
 
-import { fillFields, getButton, getField, getVisibleText, openTab, pressButtons } from './support/actions';
-import { downloadPdf, openSeededEstimate, startNewEstimate, typeLines, waitUntilStored } from './support/estimates';
+import {
+  fillFields,
+  getButton,
+  getField,
+  getVisibleText,
+  openTab,
+  pressButtons,
+} from './support/actions';
+import {
+  downloadPdf,
+  openSeededEstimate,
+  startNewEstimate,
+  typeLines,
+  waitUntilStored,
+} from './support/estimates';
 import { expect, test } from './support/fixtures';
 
 test('acceptance 3: two lines with 10% discount and 20% tax total 429.30', async ({ page }) => {
@@ -18,7 +31,9 @@ test('acceptance 3: two lines with 10% discount and 20% tax total 429.30', async
   await expect(page.getByTestId('total')).toHaveText('$429.30');
 });
 
-test('the published plumbing job totals 14,918.84 in the editor, the PDF and the list', async ({ page }) => {
+test('the published plumbing job totals 14,918.84 in the editor, the PDF and the list', async ({
+  page,
+}) => {
   const { lines, taxPct } = totalsCases.find(({ name }) => name.endsWith('plumbing'));
   await startNewEstimate(page);
   await typeLines(page, lines);
@@ -39,7 +54,12 @@ test('the totals follow a line while it is being typed', async ({ page }) => {
   await openSeededEstimate(page, { estimate: { discountPct: 10_000, taxPct: 20_000 } });
   await pressButtons(page, 'Custom');
   await fillFields(page, { Quantity: '3', 'Unit price': '12,5' });
-  await expect(page.getByTestId(/^line-form-/)).toHaveText(['$397.50', '$39.75', '$71.55', '$429.30']);
+  await expect(page.getByTestId(/^line-form-/)).toHaveText([
+    '$397.50',
+    '$39.75',
+    '$71.55',
+    '$429.30',
+  ]);
 });
 
 test('a half-typed first line survives closing the tab', async ({ page, context }) => {
@@ -81,7 +101,9 @@ test('two tabs take different numbers', async ({ page, context }) => {
     await pressButtons(tab, 'New estimate');
   }
   await Promise.all(pages.map((tab) => fillFields(tab, { 'Tax %': '5' })));
-  const numbers = await Promise.all(pages.map((tab) => tab.getByRole('heading', { name: /^EST-/ }).textContent()));
+  const numbers = await Promise.all(
+    pages.map((tab) => tab.getByRole('heading', { name: /^EST-/ }).textContent()),
+  );
   expect(numbers.sort()).toEqual(['EST-0002', 'EST-0003']);
 });
 
@@ -104,7 +126,9 @@ test('an ambiguous quantity offers both readings', async ({ page }) => {
   await expect(page.getByTestId('line-form-total')).toHaveText('$2,500.00');
 });
 
-test('a full disk gives a clear error, and the typed line saves once there is room', async ({ page }) => {
+test('a full disk gives a clear error, and the typed line saves once there is room', async ({
+  page,
+}) => {
   await openSeededEstimate(page, { lines: [] });
   await pressButtons(page, 'Custom');
   await fillFields(page, { Description: 'Grout', 'Unit price': '12.50' });

@@ -1,4 +1,11 @@
-import { fillFields, getButton, getField, getVisibleText, pressButtons, selectOption } from './support/actions';
+import {
+  fillFields,
+  getButton,
+  getField,
+  getVisibleText,
+  pressButtons,
+  selectOption,
+} from './support/actions';
 import { downloadPdf, openSeededEstimate, typeLines } from './support/estimates';
 import { expect, test } from './support/fixtures';
 
@@ -11,13 +18,19 @@ async function addSection(page, name) {
 }
 
 function expectLineOrder(page, descriptions) {
-  return expect(page.getByTestId('estimate-line')).toHaveText(descriptions.map((text) => new RegExp(`^${text}`)));
+  return expect(page.getByTestId('estimate-line')).toHaveText(
+    descriptions.map((text) => new RegExp(`^${text}`)),
+  );
 }
 
-test('sections, an optional line, two tax rates and a deposit agree on screen and in the PDF', async ({ page }) => {
+test('sections, an optional line, two tax rates and a deposit agree on screen and in the PDF', async ({
+  page,
+}) => {
   await openSeededEstimate(page, { lines: [], estimate: { taxPct: 8000 } });
   await addSection(page, 'Demolition');
-  await typeLines(page, [{ type: 'labor', description: 'Strip walls', qty: '10', unitPrice: '100' }]);
+  await typeLines(page, [
+    { type: 'labor', description: 'Strip walls', qty: '10', unitPrice: '100' },
+  ]);
   await addSection(page, 'Tiling');
   await pressButtons(page, 'Custom', 'Material', 'More options');
   await fillFields(page, { Description: 'Tiles', 'Unit price': '420', 'Line tax %': '23' });
@@ -31,9 +44,22 @@ test('sections, an optional line, two tax rates and a deposit agree on screen an
 
   await expect(page.getByTestId('section-subtotal')).toHaveText(['$1,000.00', '$420.00']);
   await expect(page.getByTestId('tax-group')).toHaveText(['$96.60', '$80.00']);
-  await expect(page.getByTestId(/^(deposit|balance|total)$/)).toHaveText(['$399.15', '$1,197.45', '$1,596.60']);
+  await expect(page.getByTestId(/^(deposit|balance|total)$/)).toHaveText([
+    '$399.15',
+    '$1,197.45',
+    '$1,596.60',
+  ]);
   const { text } = await downloadPdf(page, 'Send');
-  for (const expected of ['Demolition', 'Tiling', 'Heated floor', '$96.60', '$80.00', '$1,596.60', '$399.15', '$1,197.45']) {
+  for (const expected of [
+    'Demolition',
+    'Tiling',
+    'Heated floor',
+    '$96.60',
+    '$80.00',
+    '$1,596.60',
+    '$399.15',
+    '$1,197.45',
+  ]) {
     expect(text).toContain(expected);
   }
 });
@@ -45,7 +71,10 @@ test('one tap includes an optional line', async ({ page }) => {
 });
 
 test('a discount amount and tax on materials only change the total', async ({ page }) => {
-  await openSeededEstimate(page, { lines: [{}, { type: 'material' }], estimate: { taxPct: 10_000 } });
+  await openSeededEstimate(page, {
+    lines: [{}, { type: 'material' }],
+    estimate: { taxPct: 10_000 },
+  });
   await pressButtons(page, 'More options');
   await page.getByRole('switch', { name: 'Tax materials only' }).click();
   await page.getByRole('switch', { name: 'Discount as an amount' }).click();
@@ -97,7 +126,12 @@ test('a custom unit is offered for the next line', async ({ page }) => {
 test('a measurement writes whole boxes and can be reopened', async ({ page }) => {
   await openSeededEstimate(page, { lines: [] });
   await pressButtons(page, 'Custom', 'Measure', 'Metres');
-  await fillFields(page, { Length: '3,2', Width: '2.5', 'Waste %': '10', 'Pack size (m²)': '1.44' });
+  await fillFields(page, {
+    Length: '3,2',
+    Width: '2.5',
+    'Waste %': '10',
+    'Pack size (m²)': '1.44',
+  });
   await expect(getVisibleText(page, '8.8 m²')).toBeVisible();
   await pressButtons(page, 'Use quantity');
   await fillFields(page, { Description: 'Floor tiles', 'Unit price': '30' });

@@ -1,7 +1,21 @@
 import { createTransparentPng } from '@/test/support/images';
 
-import { fillFields, getButton, getField, getVisibleText, pressButtons, selectOption } from './support/actions';
-import { downloadPdf, openSeededEstimate, startNewEstimate, typeLines, waitUntilStored } from './support/estimates';
+import {
+  fillFields,
+  getButton,
+  getField,
+  getVisibleText,
+  pressButtons,
+  selectOption,
+} from './support/actions';
+import {
+  chooseLogo,
+  downloadPdf,
+  openSeededEstimate,
+  startNewEstimate,
+  typeLines,
+  waitUntilStored,
+} from './support/estimates';
 import { expect, test } from './support/fixtures';
 
 function getPreview(page) {
@@ -56,16 +70,15 @@ test("a guest requests nothing but the app's own files", async ({ page, context,
   expect(urls.filter((url) => !appFile.test(url))).toEqual([]);
 });
 
-test('acceptance 5: the PDF has the logo, company, customer, every line and the total', async ({ page }) => {
-  const lines = [{ description: 'Oak & Ash' }, { description: '3/4" pipe <2 m', qty: 3000, unitPrice: 1250 }];
-  const { estimate } = await openSeededEstimate(page, { lines });
-  await page.goto('/settings/company');
-  const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), pressButtons(page, 'Choose logo')]);
-  await fileChooser.setFiles({ name: 'logo.png', mimeType: 'image/png', buffer: await createTransparentPng() });
-  await getButton(page, 'Change logo').waitFor();
-  await pressButtons(page, 'Save');
-  await page.getByRole('tab', { name: 'Jobs' }).waitFor();
-  await page.goto(`/estimates/${estimate.id}`);
+test('acceptance 5: the PDF has the logo, company, customer, every line and the total', async ({
+  page,
+}) => {
+  const lines = [
+    { description: 'Oak & Ash' },
+    { description: '3/4" pipe <2 m', qty: 3000, unitPrice: 1250 },
+  ];
+  await openSeededEstimate(page, { lines });
+  await chooseLogo(page, await createTransparentPng());
 
   await pressButtons(page, 'Preview PDF');
   await expect(getPreview(page).locator('image')).toBeVisible();
@@ -76,7 +89,13 @@ test('acceptance 5: the PDF has the logo, company, customer, every line and the 
   const centerOffset = (Math.floor(height / 2) * width + Math.floor(width / 2)) * channels;
   expect(width / height).toBeCloseTo(3, 1);
   expect(data[centerOffset] - data[centerOffset + 2], 'red minus blue').toBeGreaterThan(200);
-  for (const text of ['Stone Tiling', 'Ada Stone', 'Oak & Ash', '3/4" pipe <2 m', 'Total $397.50']) {
+  for (const text of [
+    'Stone Tiling',
+    'Ada Stone',
+    'Oak & Ash',
+    '3/4" pipe <2 m',
+    'Total $397.50',
+  ]) {
     expect(pdf.text).toContain(text);
   }
 });
@@ -110,9 +129,14 @@ test('a cancelled share leaves the estimate a draft', async ({ page }) => {
   await expect(getVisibleText(page, 'Draft')).toBeVisible();
 });
 
-test('a failed PDF gives a clear error, and sending works on the next try', async ({ page, expectedConsoleErrors }) => {
+test('a failed PDF gives a clear error, and sending works on the next try', async ({
+  page,
+  expectedConsoleErrors,
+}) => {
   expectedConsoleErrors.push(/Failed to load resource/);
-  await page.route('**/*.ttf', (route) => (route.request().resourceType() === 'fetch' ? route.abort() : route.continue()));
+  await page.route('**/*.ttf', (route) =>
+    route.request().resourceType() === 'fetch' ? route.abort() : route.continue(),
+  );
   await openSeededEstimate(page);
   await pressButtons(page, 'Send');
   await expect(page.getByText(/The PDF couldn't be made/)).toBeVisible();
@@ -138,7 +162,9 @@ test('editing a sent estimate warns and returns it to draft', async ({ page }) =
   await expect(getVisibleText(page, 'Draft')).toBeVisible();
 });
 
-test('a revision prints Rev 2, and the original can be shared again unchanged', async ({ page }) => {
+test('a revision prints Rev 2, and the original can be shared again unchanged', async ({
+  page,
+}) => {
   await openSeededEstimate(page);
   const original = await sendEstimate(page);
   await fillFields(page, { 'Discount %': '10' });
@@ -146,7 +172,9 @@ test('a revision prints Rev 2, and the original can be shared again unchanged', 
   expect((await downloadPdf(page, 'Original', 'Share again')).text).toBe(original.text);
 });
 
-test("the first company set-up changes the draft's currency but not its typed tax rate", async ({ page }) => {
+test("the first company set-up changes the draft's currency but not its typed tax rate", async ({
+  page,
+}) => {
   await startNewEstimate(page);
   await typeLines(page, [{ type: 'labor', description: 'Tiling', qty: '1', unitPrice: '100' }]);
   await fillFields(page, { 'Tax %': '8' });
@@ -202,5 +230,7 @@ test("the preview copies the customer's e-mail address", async ({ page, context 
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
   await openSeededEstimate(page, { job: { customerEmail: 'ada@example.com' } });
   await pressButtons(page, 'Preview PDF', 'Copy ada@example.com');
-  await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe('ada@example.com');
+  await expect
+    .poll(() => page.evaluate(() => navigator.clipboard.readText()))
+    .toBe('ada@example.com');
 });
