@@ -1,4 +1,4 @@
-// Draws the icon files in assets/. Run with `npx tsx dev/generateIcons.ts`.
+// Draws the icon files in assets/ and public/. Run with `npx tsx scripts/generateIcons.ts`.
 import sharp from 'sharp';
 
 /** A "C" around a check mark, above a snapped chalk line, on a 1024 px canvas. */
@@ -9,9 +9,9 @@ const MARK = `
     <path d="M252 828H600M660 828H704M764 828H772" stroke="#BFE6F2" stroke-width="32"/>
   </g>`;
 
-async function writeIcon(fileName: string, size: number, content: string): Promise<void> {
+async function writeIcon(filePath: string, size: number, content: string): Promise<void> {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 1024 1024">${content}</svg>`;
-  await sharp(Buffer.from(svg)).resize(size).png().toFile(`assets/${fileName}`);
+  await sharp(Buffer.from(svg)).resize(size).png().toFile(filePath);
 }
 
 function drawTile(cornerRadius: number): string {
@@ -20,6 +20,7 @@ function drawTile(cornerRadius: number): string {
 
 void writeIcon('icon.png', 1024, drawTile(0));
 void writeIcon('logo.png', 512, drawTile(228));
+void writeIcon('public/app-icon.png', 512, drawTile(0));
 // Android masks an adaptive icon down to its central 61%.
 void writeIcon(
   'adaptive-icon.png',

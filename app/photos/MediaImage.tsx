@@ -1,8 +1,8 @@
-import { Image } from 'expo-image';
 import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
+import { Picture } from '@/components/ui/Picture';
 import { usePalette } from '@/context/theme';
 import { useMediaUri } from '@/hooks/photos/useMediaUri';
 
@@ -23,17 +23,7 @@ export function MediaImage({ mediaId, fit, label = '', fallback }: MediaImagePro
     <View style={styles.frame}>
       {uri === undefined && <ActivityIndicator aria-hidden color={palette.muted} />}
       {uri === null && (fallback ?? <Icon name="cloud-off" tone="muted" />)}
-      {uri ? (
-        <Image
-          source={{ uri }}
-          contentFit={fit}
-          // A disk cache would keep a copy of a photo after it is deleted.
-          cachePolicy="memory"
-          accessible={label !== ''}
-          accessibilityLabel={label}
-          style={StyleSheet.absoluteFill}
-        />
-      ) : null}
+      {uri ? <Picture uri={uri} fit={fit} label={label} /> : null}
     </View>
   );
 }

@@ -2,7 +2,10 @@ import { fillFields, getButton, getField, pressButtons } from './support/actions
 import { downloadPdf, openSeededEstimate } from './support/estimates';
 import { expect, test } from './support/fixtures';
 
-const priceItems = [{ name: 'Adhesive' }, { name: 'Płytki ścienne', unit: 'm²', defaultPrice: 8990 }];
+const priceItems = [
+  { name: 'Adhesive' },
+  { name: 'Płytki ścienne', unit: 'm²', defaultPrice: 8990 },
+];
 
 function pickItem(page, name) {
   return page.getByRole('checkbox', { name }).click();
@@ -39,7 +42,10 @@ test('the picker adds several items with their quantities', async ({ page }) => 
   await fillFields(page, { 'Quantity of Płytki ścienne': '12,5' });
   await pickItem(page, 'Adhesive');
   await pressButtons(page, 'One more Adhesive', 'Add 2 lines');
-  await expect(page.getByTestId('estimate-line')).toHaveText([/12\.5 m² × \$89\.90/, /2 pcs × \$20\.00/]);
+  await expect(page.getByTestId('estimate-line')).toHaveText([
+    /12\.5 m² × \$89\.90/,
+    /2 pcs × \$20\.00/,
+  ]);
 });
 
 test('typing a description suggests a price item', async ({ page }) => {
@@ -57,12 +63,16 @@ test('one tap saves a line to the price list', async ({ page }) => {
 });
 
 test('saving a line as the 21st price item opens the upgrade screen', async ({ page }) => {
-  await openSeededEstimate(page, { priceItems: Array.from({ length: 20 }, (_, index) => ({ name: `Item ${index}` })) });
+  await openSeededEstimate(page, {
+    priceItems: Array.from({ length: 20 }, (_, index) => ({ name: `Item ${index}` })),
+  });
   await pressButtons(page, /^Lay floor tiles/, 'Save to price list');
   await expect(page).toHaveURL(/limit=priceItems/);
 });
 
-test("a repeat customer's estimate is sent with one typed field besides the title", async ({ page }) => {
+test("a repeat customer's estimate is sent with one typed field besides the title", async ({
+  page,
+}) => {
   await openSeededEstimate(page, { priceItems, job: { customerPhone: '020 7946 0000' } });
   await pressButtons(page, 'Back', 'New job');
   await fillFields(page, { Title: 'Kitchen', 'Customer name': 'ad' });

@@ -5,7 +5,11 @@ import { parseTypedLength } from '@/rules/typedLength';
 import { listUnits, resolveMeasuredUnit, suggestUnitSystem } from '@/rules/units';
 
 function buildMeasurement(sizes, overrides = {}) {
-  const parts = sizes.map(([length, width = '', subtract = false]) => ({ length, width, subtract }));
+  const parts = sizes.map(([length, width = '', subtract = false]) => ({
+    length,
+    width,
+    subtract,
+  }));
   return { kind: 'area', system: 'metric', parts, wastePct: 0, packSize: null, ...overrides };
 }
 
@@ -26,7 +30,12 @@ test('openings are subtracted and blank parts are skipped', () => {
 });
 
 test('an opening larger than the area gives no result', () => {
-  expect(calculateQuantity([['1', '1'], ['2', '2', true]])).toBeUndefined();
+  expect(
+    calculateQuantity([
+      ['1', '1'],
+      ['2', '2', true],
+    ]),
+  ).toBeUndefined();
 });
 
 test('an imperial area is multiplied before it is rounded', () => {
@@ -49,18 +58,29 @@ test.each([
   expect(calculateQuantity([[text]], { kind: 'length', system: 'imperial' })).toBe(expected);
 });
 
-test.each(['12 7', '3 m', `'`, '0', `-2'`, `5' 1/3"`, `1' 2' 3"`])('the imperial length %s is rejected', (text) => {
-  expect(parseTypedLength(text, 'imperial', '.').ok).toBe(false);
-});
+test.each(['12 7', '3 m', `'`, '0', `-2'`, `5' 1/3"`, `1' 2' 3"`])(
+  'the imperial length %s is rejected',
+  (text) => {
+    expect(parseTypedLength(text, 'imperial', '.').ok).toBe(false);
+  },
+);
 
 test('the pack count is the smallest that covers the area', () => {
   const centimetres = fc.integer({ min: 20, max: 3000 }).map((value) => `${value} cm`);
-  const property = fc.property(centimetres, centimetres, fc.integer({ min: 10, max: 9000 }), (length, width, packSize) => {
-    const { withWaste, quantity } = calculateMeasurement(buildMeasurement([[length, width]], { packSize }), '.');
-    const surplus = (quantity / 1000) * packSize - withWaste;
-    expect(surplus).toBeGreaterThanOrEqual(0);
-    expect(surplus).toBeLessThan(packSize);
-  });
+  const property = fc.property(
+    centimetres,
+    centimetres,
+    fc.integer({ min: 10, max: 9000 }),
+    (length, width, packSize) => {
+      const { withWaste, quantity } = calculateMeasurement(
+        buildMeasurement([[length, width]], { packSize }),
+        '.',
+      );
+      const surplus = (quantity / 1000) * packSize - withWaste;
+      expect(surplus).toBeGreaterThanOrEqual(0);
+      expect(surplus).toBeLessThan(packSize);
+    },
+  );
   fc.assert(property, { seed: 20270108 });
 });
 

@@ -5,7 +5,16 @@ import { seedEstimate } from '@/test/support/estimateFixtures';
 import { printToFileAsync } from '@/test/support/fakes/expo-print';
 import { sharedFiles } from '@/test/support/fakes/expo-sharing';
 import { setWriteError } from '@/test/support/fakes/expo-sqlite';
-import { chooseMenuItem, fillFields, openTab, pressButtons, restartApp, runAndFlush, selectOption, startAsGuest } from '@/test/support/phoneApp';
+import {
+  chooseMenuItem,
+  fillFields,
+  openTab,
+  pressButtons,
+  restartApp,
+  runAndFlush,
+  selectOption,
+  startAsGuest,
+} from '@/test/support/phoneApp';
 import { readDocumentHtml } from '@/test/support/readDocumentHtml';
 
 async function openFirstEstimate() {

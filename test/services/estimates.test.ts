@@ -6,7 +6,11 @@ import { createDocumentSnapshot, readSentVersions } from '@/services/entities/es
 import { addLines, moveLine, updateLine } from '@/services/entities/estimateLine';
 import { saveNumberSettings } from '@/services/entities/estimateNumbering';
 import { addSection, deleteSection, moveSection } from '@/services/entities/estimateSection';
-import { markEstimateNotSent, markEstimateSent, recordCustomerDecision } from '@/services/entities/estimateStatus';
+import {
+  markEstimateNotSent,
+  markEstimateSent,
+  recordCustomerDecision,
+} from '@/services/entities/estimateStatus';
 import { selectStatusById } from '@/store/estimateSelectors';
 import { INCOMPLETE_ESTIMATES } from '@/store/localValues';
 import { seedEstimate } from '@/test/support/estimateFixtures';
@@ -25,10 +29,13 @@ const getStatus = () => selectStatusById(store.state.getState(), target.estimate
 const createSnapshot = () => createDocumentSnapshot(store, target.estimateId);
 const sendEstimate = async () => markEstimateSent(store, await createSnapshot());
 const readVersions = () => store.read((reader) => readSentVersions(reader, target.estimateId));
-const readGroups = (estimateId = target.estimateId) => store.read((reader) => readLineGroups(reader, estimateId));
+const readGroups = (estimateId = target.estimateId) =>
+  store.read((reader) => readLineGroups(reader, estimateId));
 
 async function readTitles(estimateId) {
-  return createOutline(await readGroups(estimateId)).map((item) => item.section?.title ?? item.line.description);
+  return createOutline(await readGroups(estimateId)).map(
+    (item) => item.section?.title ?? item.line.description,
+  );
 }
 
 describe('company changes', () => {
@@ -61,12 +68,16 @@ describe('limits', () => {
   test('a subtotal above the maximum is rejected', async () => {
     const largestLine = { qty: MAX_QUANTITY, unitPrice: MAX_PRICE };
     await setUpEstimate({ lines: Array(10).fill(largestLine) });
-    await expect(addLines(store, target, null, [buildLine('', largestLine)])).rejects.toThrow('subtotal');
+    await expect(addLines(store, target, null, [buildLine('', largestLine)])).rejects.toThrow(
+      'subtotal',
+    );
   });
 
   test('a description of 2,001 characters is rejected', async () => {
     await setUpEstimate();
-    await expect(updateLine(store, target, lines[0].id, { description: 'x'.repeat(2001) })).rejects.toThrow('2000 characters');
+    await expect(
+      updateLine(store, target, lines[0].id, { description: 'x'.repeat(2001) }),
+    ).rejects.toThrow('2000 characters');
   });
 
   test.each([
@@ -74,7 +85,9 @@ describe('limits', () => {
     ['sent', createSnapshot],
   ])('a partly pulled estimate cannot be %s', async (_name, action) => {
     await setUpEstimate();
-    await store.commit((transaction) => transaction.setLocalValue(INCOMPLETE_ESTIMATES, { [target.estimateId]: true }));
+    await store.commit((transaction) =>
+      transaction.setLocalValue(INCOMPLETE_ESTIMATES, { [target.estimateId]: true }),
+    );
     await expect(action()).rejects.toThrow('still syncing');
   });
 });
@@ -124,7 +137,9 @@ describe('a sent estimate', () => {
 
   test('keeps the company of the day it was sent', async () => {
     await saveCompany(store, { name: 'Stone & Daughter' });
-    expect(await readVersions()).toMatchObject([{ document: { company: { name: 'Stone Tiling' } } }]);
+    expect(await readVersions()).toMatchObject([
+      { document: { company: { name: 'Stone Tiling' } } },
+    ]);
   });
 
   test('stores no private job notes in its version', async () => {
@@ -157,6 +172,11 @@ describe('a sent estimate', () => {
   test('is duplicated to another job as a draft with the next number', async () => {
     const job = await insertRow(store, 'jobs', buildJob());
     const copy = await duplicateEstimate(store, target.estimateId, job.id);
-    expect(copy).toMatchObject({ jobId: job.id, number: 'EST-0002', status: 'draft', sentAt: null });
+    expect(copy).toMatchObject({
+      jobId: job.id,
+      number: 'EST-0002',
+      status: 'draft',
+      sentAt: null,
+    });
   });
 });

@@ -10,12 +10,20 @@ export async function seedEstimate(transaction, options = {}) {
   if (company) await writeCompany(transaction, { name: 'Stone Tiling', ...company });
 
   const job = await transaction.insertRow('jobs', buildJob(options.job));
-  const estimate = await transaction.insertRow('estimates', buildEstimate(job.id, options.estimate));
+  const estimate = await transaction.insertRow(
+    'estimates',
+    buildEstimate(job.id, options.estimate),
+  );
   const nextEstimateNo = estimate.sequenceNumber + 1;
   await transaction.setLocalValue(ESTIMATE_NUMBERING, { ...INITIAL_NUMBERING, nextEstimateNo });
 
   const lineFields = lines.map((line, index) => buildLine(estimate.id, { sort: index, ...line }));
-  const itemFields = priceItems.map((item) => ({ type: 'material', unit: 'pcs', defaultPrice: 2000, ...item }));
+  const itemFields = priceItems.map((item) => ({
+    type: 'material',
+    unit: 'pcs',
+    defaultPrice: 2000,
+    ...item,
+  }));
   await transaction.insertRows('priceItems', itemFields);
   return {
     job,

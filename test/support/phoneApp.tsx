@@ -109,7 +109,9 @@ export async function pickDay(label, day) {
 /** Chooses `value` in the SelectField `label`. */
 export async function selectOption(label, value) {
   if (Platform.OS === 'ios') await pressButtons(label);
-  const picker = screen.UNSAFE_getAllByType(Picker).find(({ props }) => props.accessibilityLabel === label);
+  const picker = screen
+    .UNSAFE_getAllByType(Picker)
+    .find(({ props }) => props.accessibilityLabel === label);
   await runAndFlush(() => picker.props.onValueChange(value));
   if (Platform.OS === 'ios') await pressButtons('Choose');
 }
