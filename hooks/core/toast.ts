@@ -1,5 +1,7 @@
 import Toast from 'react-native-toast-message';
 
+import { describeError } from '@/utils/errors';
+
 export interface ToastAction {
   label: string;
   onPress: () => unknown;
@@ -12,6 +14,11 @@ export function showToast(message: string, action?: ToastAction): void {
     props: { action },
     visibilityTime: action ? 7000 : 2500,
   });
+}
+
+/** For a write made while typing, where a dialog would interrupt every keystroke. */
+export function showErrorToast(error: unknown): void {
+  showToast(describeError(error));
 }
 
 export function showUndoToast(message: string, onUndo: () => unknown): void {

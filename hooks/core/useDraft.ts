@@ -2,9 +2,8 @@ import { useCallback, useRef, useState } from 'react';
 
 import { useLocalStore } from '@/context/localStore';
 import { readDraft, saveDraft } from '@/services/drafts';
-import { describeError } from '@/utils/errors';
 
-import { showToast } from './toast';
+import { showErrorToast } from './toast';
 
 type UpdateDraft<T> = (getNextDraft: (draft: T | null) => T | null) => void;
 
@@ -24,8 +23,7 @@ export function useDraft<T>(key: string | null): [T | null, UpdateDraft<T>] {
       latestDraft.current = nextDraft;
       setDraft(nextDraft);
       if (key === null) return;
-      // A toast, because a dialog would interrupt every keystroke.
-      saveDraft(store, key, nextDraft).catch((error: unknown) => showToast(describeError(error)));
+      saveDraft(store, key, nextDraft).catch(showErrorToast);
     },
     [store, key],
   );

@@ -1,6 +1,6 @@
 import { useEffect, useLayoutEffect } from 'react';
 
-import { useErrorReporter } from '@/hooks/core/useErrorReporter';
+import { showErrorToast } from '@/hooks/core/toast';
 import { useFormState, type FormState } from '@/hooks/core/useFormState';
 import type { EstimateLine } from '@/models/estimateLine';
 import type { LineType } from '@/models/fields';
@@ -53,7 +53,6 @@ export function useLineForm({
 }: LineFormOptions): LineForm {
   const { store, liveInput } = editor;
   const { lineId } = formTarget;
-  const reportError = useErrorReporter();
   const initialValues = storedLine
     ? convertToLineValues(storedLine)
     : createBlankLineValues(formTarget);
@@ -67,8 +66,8 @@ export function useLineForm({
   useLayoutEffect(() => () => liveInput.setState({ line: null }), [liveInput]);
 
   useEffect(() => {
-    setUnfinishedLine(store, editor, hasInput ? formTarget : null).catch(reportError);
-  }, [store, editor, hasInput, formTarget, reportError]);
+    setUnfinishedLine(store, editor, hasInput ? formTarget : null).catch(showErrorToast);
+  }, [store, editor, hasInput, formTarget]);
 
   async function discardAndClose(): Promise<void> {
     form.discardChanges();

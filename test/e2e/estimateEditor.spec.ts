@@ -1,13 +1,6 @@
 import totalsCases from '@/test/cases/totals.json';
 
-import {
-  fillFields,
-  getButton,
-  getField,
-  getVisibleText,
-  openTab,
-  pressButtons,
-} from './support/actions';
+import { fillFields, getButton, getField, openTab, pressButtons } from './support/actions';
 import {
   downloadPdf,
   openSeededEstimate,

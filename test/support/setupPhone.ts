@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
-import { NativeModules } from 'react-native';
+import { NativeModules, Platform } from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
 
 import { resetFileSystem } from './fakes/expo-file-system';
@@ -29,6 +29,9 @@ jest.mock('@expo-google-fonts/noto-sans/600SemiBold/NotoSans_600SemiBold.ttf', (
 for (const name of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'MaterialTimePicker']) {
   NativeModules[`RNC${name}`] = { open: jest.fn(), dismiss: jest.fn() };
 }
+
+// Animations end at once, so that none updates a component after its test step.
+Object.defineProperty(Platform, 'isDisableAnimations', { value: true });
 
 configure({ asyncUtilTimeout: 10_000 });
 
