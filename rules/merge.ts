@@ -1,4 +1,3 @@
-import type { Timestamp } from '@/models/fields';
 import type { EditableRow, ReplacedVersion } from '@/models/replacedVersion';
 import { rowMetadataSchema, type RowMetadata } from '@/models/row';
 import type { Row, RowFields, TableName } from '@/models/tables';
@@ -12,11 +11,6 @@ interface MergeResult {
   winner: Row;
   /** Set when the losing row held a user's edit that the winner had not seen. */
   replacedVersion: ReplacedVersion | null;
-}
-
-/** The stamp of the latest user edit. Automatic writes change `updatedAt`, but not this. */
-export function getLastEditTime(row: RowMetadata): Timestamp {
-  return Object.values(row.versionVector).reduce((latest, stamp) => Math.max(latest, stamp), 0);
 }
 
 export function extractFields<T extends TableName>(row: Row<T>): RowFields<T> {

@@ -1,6 +1,5 @@
 import type { Row, TableName } from '@/models/tables';
 import { hashText } from '@/rules/hash';
-import { getLastEditTime } from '@/rules/merge';
 
 import type { StoreReader } from './StoreReader';
 
@@ -45,7 +44,7 @@ async function listDescendants(
   return [...childEstimates, ...rowGroups.flat()];
 }
 
-/** Hashes, for each of `parents`, the user edits of all rows that its deletion hides. */
+/** Hashes, for each of `parents`, the stamps of all rows that its deletion hides. */
 export async function readChildrenDigests(
   reader: StoreReader,
   parents: ParentKey[],
@@ -55,8 +54,8 @@ export async function readChildrenDigests(
   return Promise.all(
     parents.map(async (parent) => {
       const descendants = await listDescendants(reader, parent, estimates);
-      const edits = descendants.map((row) => `${row.id}@${getLastEditTime(row)}`);
-      return hashText(edits.sort().join());
+      const stamps = descendants.map((row) => `${row.id}/${row.updatedAt}/${row.updatedBy}`);
+      return hashText(stamps.sort().join());
     }),
   );
 }

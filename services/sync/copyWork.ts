@@ -4,7 +4,6 @@ import type { EstimateNumbering } from '@/rules/estimateNumbers';
 import {
   createReplacedVersion,
   extractFields,
-  getLastEditTime,
   hasSameContent,
   isBlankCompany,
   mergeRow,
@@ -39,7 +38,7 @@ interface Work {
  * source store never counts as seen by a later edit in the target store.
  */
 function attributeRow(row: Row, authorId: string): Row {
-  return { ...row, updatedBy: authorId, versionVector: { [authorId]: getLastEditTime(row) } };
+  return { ...row, versionVector: { [authorId]: row.updatedAt } };
 }
 
 /** Includes deleted rows: a deleted tool keeps its costs, and a deleted estimate its number. */

@@ -157,6 +157,15 @@ describe('a deleted job', () => {
     });
   });
 
+  test('is listed when a hidden edit has the same time as the one its deletion saw', async () => {
+    phone.clock.time = tablet.clock.time;
+    await phone.updateRow('estimateLines', line.id, { qty: 1000 });
+    await tablet.updateRow('estimateLines', line.id, { qty: 2000 });
+    await deleteJob(phone.store, job.id);
+    await syncBothDevices();
+    expect(listVersions(tablet).map((version) => version.cause)).toContain('hidden_children');
+  });
+
   test('is listed once for several hidden edits', async () => {
     await deleteJob(tablet.store, job.id);
     for (const qty of [1000, 2000]) {
