@@ -204,7 +204,7 @@ async function writeInvalidRow(context, transaction) {
 /** Corrects or discards `refused`. */
 export async function resolveRefusedRow(world, { store }, refused) {
   const row = await store.read((reader) => reader.getRow(refused.table, refused.id));
-  if (world.random.nextBoolean(0.5)) {
+  if (world.random.nextBoolean(0.5) && !row.deleted) {
     await store.commit((transaction) => updateWithToken(world, transaction, refused.table, row));
   } else {
     retireTokens(world, [refused.row[TOKEN_FIELDS[refused.table]]]);
