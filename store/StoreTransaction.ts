@@ -71,6 +71,11 @@ export class StoreTransaction extends StoreReader {
     }));
   }
 
+  /** Stamps `row` as a user's edit although nothing in it changes. */
+  restampRow(table: TableName, row: Row): Promise<void> {
+    return this.putEntries(table, [{ row: { ...row, ...this.createEditStamp(row) }, dirty: true }]);
+  }
+
   /** Marks the row deleted. `updateRow` with `{ deleted: false }` restores it. */
   async deleteRow(table: TableName, id: string): Promise<void> {
     await this.updateRow(table, id, { deleted: true });

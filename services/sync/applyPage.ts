@@ -30,15 +30,16 @@ async function applyTable(
   const ids = [...new Set([...accepted.keys(), ...received.keys()])];
   if (ids.length === 0) return [];
 
-  const acknowledgedRows: Row[] = [];
   for (const { row, dirty } of await transaction.getEntries(table, ids)) {
     const acceptedRow = accepted.get(row.id);
     const receivedRow = received.get(row.id);
     const staysDirty = dirty && !(acceptedRow && isSameVersion(row, acceptedRow));
     if (staysDirty || (receivedRow && isSameVersion(row, receivedRow))) received.delete(row.id);
-    if (dirty && !staysDirty && !received.has(row.id)) acknowledgedRows.push(row);
+    if (staysDirty) accepted.delete(row.id);
   }
 
+  // This includes a row that was discarded during the request: the server has it now.
+  const acknowledgedRows = [...accepted.values()].filter((row) => !received.has(row.id));
   const pulledRows = [...received.values()];
   const entries = [...acknowledgedRows, ...pulledRows].map((row) => ({ row, dirty: false }));
   await transaction.putEntries(table, entries);
@@ -57,8 +58,10 @@ async function listRefusedRows(
   const sentById = indexById(sent.rows[table] ?? []);
   for (const refusal of [...sent.refusals, ...reply.refusals]) {
     if (refusal.table !== table) continue;
-    const row = sentById.get(refusal.id) ?? (await transaction.getRow(table, refusal.id));
-    if (row) refusedById.set(row.id, { ...refusal, row, serverRow: null });
+    const row = await transaction.getRow(table, refusal.id);
+    // A row that was edited or discarded during the request is no longer the refused one.
+    if (!row || !isSameVersion(row, sentById.get(row.id) ?? row)) continue;
+    refusedById.set(row.id, { ...refusal, row, serverRow: null });
   }
 
   const received = indexById(reply.rows[table] ?? []);

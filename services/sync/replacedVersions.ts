@@ -111,6 +111,8 @@ export function restoreReplacedVersion(store: LocalStore, version: ReplacedVersi
       throw new UserError(STILL_DOWNLOADING_MESSAGE);
     }
 
+    // If the winner has not been pulled yet, restoring changes no field, but must still be an edit.
+    await transaction.restampRow(loser.table, row);
     const current = { table: loser.table, row } as EditableRow;
     if (cause === 'hidden_children') await restoreFields(transaction, current);
     else if (loser.row.deleted && !row.deleted) await repeatDeletion(transaction, current);

@@ -85,6 +85,15 @@ describe('two edits of one line', () => {
     expect(listVersions(tablet)).toEqual([]);
   });
 
+  test('lose nothing when the loser is restored before the winner has been pulled', async () => {
+    await syncInOrder(phone, tablet);
+    await syncUntilReplyIsLost(phone, client, 1, { pageSize: 1 });
+    phone.clock.time = 4000;
+    await restoreFirstVersion(phone);
+    await syncBothDevices();
+    expect(await tablet.listRows('estimateLines')).toMatchObject([{ unitPrice: 5000 }]);
+  });
+
   test('stay dismissed on a new installation', async () => {
     await syncBothDevices();
     await dismissReplacedVersion(phone.store, listVersions(phone)[0]);

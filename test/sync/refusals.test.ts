@@ -1,21 +1,26 @@
 import { describeRefusedRow } from '@/services/sync/descriptions';
 import { discardRefusedRow, selectRefusedRows } from '@/services/sync/refusedRows';
+import { syncStore } from '@/services/sync/syncStore';
 import { selectChildRows } from '@/store/selectors';
 import { buildJob, buildLine } from '@/test/support/factories';
-import { createAccountWithDevices, syncInOrder } from '@/test/support/syncDevices';
+import {
+  createAccountWithDevices,
+  interceptReplies,
+  syncInOrder,
+} from '@/test/support/syncDevices';
 import { buildRow, buildSentVersion } from '@/test/support/syncFixtures';
 import { startTestServer } from '@/test/support/testServer';
 import { insertNumberedTools } from '@/test/support/toolFixtures';
 
 const MAX_ROWS = 50;
-let server, phone, tablet;
+let server, client, phone, tablet;
 
 beforeAll(async () => {
   server = await startTestServer({ config: { maxRowsPerAccount: MAX_ROWS } });
 });
 afterAll(() => server.stop());
 beforeEach(async () => {
-  ({ phone, tablet } = await createAccountWithDevices(server));
+  ({ client, phone, tablet } = await createAccountWithDevices(server));
 });
 
 const listRefusedRows = () => selectRefusedRows(phone.getState());
@@ -84,6 +89,13 @@ test('discarding a line that the server never had removes it from the open estim
   await phone.sync();
   await discardFirstRow();
   expect(selectChildRows(phone.getState(), 'estimateLines', 'estimate')).toEqual([]);
+});
+
+test('a row discarded while its retry is in flight is not listed again', async () => {
+  await putUnvalidatedRow('jobs', buildRow(buildJob({ title: '' })));
+  await phone.sync();
+  await syncStore(phone.store, interceptReplies(client, discardFirstRow));
+  expect(listRefusedRows()).toEqual([]);
 });
 
 test('a NUL and half an emoji are cleaned on the server and on the device that sent them', async () => {
