@@ -1,4 +1,3 @@
-// Days are `text`: PostgreSQL's `date` rejects the year 0000, and no valid row may fail its batch.
 import { bigint, boolean, integer, json, pgTable, text } from 'drizzle-orm/pg-core';
 
 import type { Row, TableName } from '@/models/tables';

@@ -88,6 +88,7 @@ describe('a pushed row', () => {
     ['half an emoji in its id', { id: '\ud83d' }, 'id'],
     ['a missing field', { title: undefined }, 'title'],
     ['an impossible date', { startDate: '2027-02-30' }, 'startDate'],
+    ['the year 0000', { startDate: '0000-01-01' }, 'startDate'],
     ['a fractional stamp', { updatedAt: 1.5 }, 'updatedAt'],
   ])('with %s is refused alone', async (_name, fields, field) => {
     const [invalid, valid] = [{ ...buildRow(buildJob()), ...fields }, buildRow(buildJob())];
@@ -99,7 +100,6 @@ describe('a pushed row', () => {
   test.each([
     ['no parent yet', 'estimateLines', buildLine('unknown')],
     ['the largest sort key', 'estimateLines', buildLine('a', { sort: Number.MAX_SAFE_INTEGER })],
-    ['the year 0000', 'jobs', buildJob({ startDate: '0000-01-01' })],
     ['quotes and a written-out escape', 'jobs', buildJob({ notes: `O'Neil "$1" \\u0000` })],
   ])('with %s is stored unchanged', async (_name, table, fields) => {
     const rows = { [table]: [buildRow(fields)] };
