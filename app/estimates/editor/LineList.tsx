@@ -134,6 +134,7 @@ export function LineList({
         }
         initialNumToRender={12}
         maxToRenderPerBatch={20}
+        windowSize={5}
         // Clipping detaches off-screen views on Android, which blurs the inputs in the footer.
         removeClippedSubviews={false}
         keyboardShouldPersistTaps="handled"
