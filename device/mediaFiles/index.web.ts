@@ -1,5 +1,6 @@
 import { openDB, type DBSchema, type IDBPDatabase } from 'idb';
 
+import { readAsDataUri } from '../dataUri';
 import type { MediaFile } from './types';
 
 interface Schema extends DBSchema {
@@ -62,13 +63,7 @@ export async function getMediaFileUri(storeId: string, media: MediaFile): Promis
 }
 
 export async function readMediaDataUri(storeId: string, media: MediaFile): Promise<string> {
-  const blob = await readBlob(storeId, media);
-  return new Promise((resolve, reject) => {
-    const reader = new FileReader();
-    reader.onload = () => resolve(String(reader.result));
-    reader.onerror = () => reject(reader.error);
-    reader.readAsDataURL(blob);
-  });
+  return readAsDataUri(await readBlob(storeId, media));
 }
 
 export const createMediaFormPart = readBlob;

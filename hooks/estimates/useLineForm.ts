@@ -1,11 +1,13 @@
-import { useEffect, useLayoutEffect } from 'react';
+import { useEffect, useLayoutEffect, useState } from 'react';
 
 import { showErrorToast } from '@/hooks/core/toast';
 import { useFormState, type FormState } from '@/hooks/core/useFormState';
+import { useStableHandlers } from '@/hooks/core/useStableHandlers';
 import type { EstimateLine } from '@/models/estimateLine';
-import type { LineType } from '@/models/fields';
+import type { LineType, Thousandths } from '@/models/fields';
+import type { Measurement } from '@/models/measurement';
 import type { LineTemplate } from '@/rules/lineTemplate';
-import { getTypeChange } from '@/rules/units';
+import { getTypeChange, resolveMeasuredUnit } from '@/rules/units';
 import { addLines, updateLine } from '@/services/entities/estimateLine';
 import {
   getLineDraftKey,
@@ -23,6 +25,7 @@ import {
   type LineFormValues,
 } from './lineFormValues';
 import type { Editor } from './useEditor';
+import { deleteLineWithUndo, saveToPriceList } from './useLineActions';
 import { createNewLineTarget } from './useLineSheet';
 
 export interface LineFormOptions {
@@ -34,15 +37,24 @@ export interface LineFormOptions {
   setFormTarget: (formTarget: LineFormTarget | null) => void;
 }
 
-interface LineForm {
-  form: FormState<LineFormValues>;
+export interface LineFormActions {
   changeType: (type: LineType) => void;
+  changeUnit: (unit: string) => void;
   applyTemplate: (template: LineTemplate) => void;
+  setIsMeasuring: (isMeasuring: boolean) => void;
+  applyMeasurement: (measurement: Measurement, quantity: Thousandths) => void;
+  saveAsPriceItem: () => Promise<void>;
   saveAndClose: () => Promise<void>;
   saveAndAddAnother: () => Promise<void>;
   /** Saves a valid line, and keeps any other as unfinished. */
   closeForm: () => Promise<void>;
-  discardAndClose: () => Promise<void>;
+  deleteLine: () => Promise<void>;
+}
+
+interface LineForm {
+  form: FormState<LineFormValues>;
+  actions: LineFormActions;
+  isMeasuring: boolean;
 }
 
 export function useLineForm({
@@ -58,6 +70,7 @@ export function useLineForm({
     : createBlankLineValues(formTarget);
   const form = useFormState(initialValues, getLineDraftKey(editor.estimateId));
   const { values } = form;
+  const [isMeasuring, setIsMeasuring] = useState(false);
   const hasInput = storedLine ? form.hasChanges : !isBlankLine(values);
 
   useLayoutEffect(() => {
@@ -103,12 +116,22 @@ export function useLineForm({
     }
   }
 
-  return {
-    form,
+  const actions = useStableHandlers<LineFormActions>({
     changeType: (type) => form.setValues(storedLine ? { type } : getTypeChange(values, type)),
+    changeUnit: (unit) => form.setValues({ unit }),
     applyTemplate(template) {
       form.setValues({ ...template, unitPrice: formatNumberText(template.unitPrice, 'price') });
       form.focusField('qty');
+    },
+    setIsMeasuring,
+    applyMeasurement(measurement, quantity) {
+      const unit = resolveMeasuredUnit(measurement, values.unit);
+      form.setValues({ measurement, unit, qty: formatNumberText(quantity, 'quantity') });
+      setIsMeasuring(false);
+    },
+    async saveAsPriceItem() {
+      const line = form.validateValues(lineFormSchema, values);
+      if (line) await saveToPriceList(editor, line);
     },
     saveAndClose,
     saveAndAddAnother,
@@ -116,6 +139,11 @@ export function useLineForm({
       if (hasInput && !lineFormSchema.safeParse(values).success) setFormTarget(null);
       else await saveAndClose().finally(() => setFormTarget(null));
     },
-    discardAndClose,
-  };
+    async deleteLine() {
+      await discardAndClose();
+      await deleteLineWithUndo(editor, lineId);
+    },
+  });
+
+  return { form, actions, isMeasuring };
 }

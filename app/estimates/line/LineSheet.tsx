@@ -1,32 +1,23 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
-import { LINE_TYPE_OPTIONS } from '@/app/estimates/labels';
 import { UnitField } from '@/app/prices/UnitField';
-import { ButtonBar } from '@/components/buttons/ButtonBar';
 import { IconButton } from '@/components/buttons/IconButton';
-import { TextButton } from '@/components/buttons/TextButton';
 import { BottomSheet } from '@/components/dialogs/BottomSheet';
 import { FieldRow } from '@/components/form/FieldRow';
 import { NumberField } from '@/components/form/NumberField';
-import { SegmentedControl } from '@/components/form/SegmentedControl';
 import { TextField } from '@/components/form/TextField';
 import { Column } from '@/components/layout/Column';
-import { Inline } from '@/components/layout/Inline';
 import { ScrollArea } from '@/components/layout/ScrollArea';
 import { AppText } from '@/components/ui/AppText';
 import { getDeviceLocale } from '@/device/locale';
-import { lineFormSchema, parsePricedLine } from '@/hooks/estimates/lineFormValues';
+import { parsePricedLine } from '@/hooks/estimates/lineFormValues';
 import { useEstimateField } from '@/hooks/estimates/useEditor';
-import { deleteLineWithUndo, saveToPriceList } from '@/hooks/estimates/useLineActions';
 import { useLineForm, type LineFormOptions } from '@/hooks/estimates/useLineForm';
 import type { EstimateSection } from '@/models/estimateSection';
-import type { Thousandths } from '@/models/fields';
-import type { Measurement } from '@/models/measurement';
 import { calculateLineTotal } from '@/rules/money';
-import { resolveMeasuredUnit } from '@/rules/units';
-import { formatNumberText } from '@/services/numberText';
 
 import { LineOptions } from './LineOptions';
+import { LineButtons, LineTools, LineTypeControl } from './LineSheetControls';
 import { LineSuggestions } from './LineSuggestions';
 import { LiveTotalsStrip } from './LiveTotalsStrip';
 import { MeasureSheet } from './MeasureSheet';
@@ -37,32 +28,15 @@ interface LineSheetProps extends LineFormOptions {
 
 export function LineSheet({ sections, ...formOptions }: LineSheetProps): ReactElement {
   const { editor, formTarget, storedLine } = formOptions;
-  const { form, ...actions } = useLineForm(formOptions);
+  const { form, actions, isMeasuring } = useLineForm(formOptions);
   const { values } = form;
   const currency = useEstimateField(editor.estimateId, 'currency');
-  const [isMeasuring, setIsMeasuring] = useState(false);
   const pricedLine = parsePricedLine(values);
-
-  async function deleteLine(): Promise<void> {
-    await actions.discardAndClose();
-    await deleteLineWithUndo(editor, formTarget.lineId);
-  }
-
-  async function saveAsPriceItem(): Promise<void> {
-    const line = form.validateValues(lineFormSchema, values);
-    if (line) await saveToPriceList(editor, line);
-  }
 
   // The return key is "Next", so a line break needs its own button.
   function appendLineBreak(): void {
     form.setValues({ description: `${values.description}\n` });
     form.focusField('description');
-  }
-
-  function applyMeasurement(measurement: Measurement, quantity: Thousandths): void {
-    const unit = resolveMeasuredUnit(measurement, values.unit);
-    form.setValues({ measurement, unit, qty: formatNumberText(quantity, 'quantity') });
-    setIsMeasuring(false);
   }
 
   return (
@@ -80,25 +54,13 @@ export function LineSheet({ sections, ...formOptions }: LineSheetProps): ReactEl
         footer={
           <>
             <LiveTotalsStrip editor={editor} />
-            <ButtonBar
-              secondary={
-                storedLine
-                  ? { label: 'Delete line', onPress: deleteLine }
-                  : { label: 'Add another', onPress: actions.saveAndAddAnother }
-              }
-              primary={{ label: 'Done', onPress: actions.saveAndClose }}
-            />
+            <LineButtons isNewLine={!storedLine} actions={actions} />
           </>
         }
       >
         <ScrollArea>
           <Column gap="sm">
-            <SegmentedControl
-              label="Type"
-              options={LINE_TYPE_OPTIONS}
-              value={values.type}
-              onChange={actions.changeType}
-            />
+            <LineTypeControl type={values.type} actions={actions} />
             <TextField
               label="Description"
               multiline
@@ -129,7 +91,7 @@ export function LineSheet({ sections, ...formOptions }: LineSheetProps): ReactEl
                   kind="quantity"
                   {...form.bindField('qty', 'unitPrice')}
                 />
-                <UnitField value={values.unit} onChange={(unit) => form.setValues({ unit })} />
+                <UnitField value={values.unit} onChange={actions.changeUnit} />
                 <NumberField
                   label="Unit price"
                   kind="price"
@@ -137,18 +99,7 @@ export function LineSheet({ sections, ...formOptions }: LineSheetProps): ReactEl
                   {...form.bindField('unitPrice')}
                 />
               </FieldRow>
-              <Inline wrap justify="space-between">
-                <TextButton
-                  icon="straighten"
-                  label="Measure"
-                  onPress={() => setIsMeasuring(true)}
-                />
-                <TextButton
-                  icon="bookmark-border"
-                  label="Save to price list"
-                  onPress={saveAsPriceItem}
-                />
-              </Inline>
+              <LineTools actions={actions} />
               <LineOptions form={form} sections={sections} />
             </Column>
           </Column>
@@ -158,8 +109,8 @@ export function LineSheet({ sections, ...formOptions }: LineSheetProps): ReactEl
         <MeasureSheet
           lineId={formTarget.lineId}
           measurement={values.measurement}
-          onApply={applyMeasurement}
-          onClose={() => setIsMeasuring(false)}
+          onApply={actions.applyMeasurement}
+          onClose={() => actions.setIsMeasuring(false)}
         />
       )}
     </>
