@@ -16,7 +16,6 @@ module.exports = ({ projectRoot }) => {
     version: require('./package.json').version,
     description: 'Jobs, estimates and tools for small trade businesses.',
     platforms: ['ios', 'android', 'web'],
-    orientation: 'default',
     userInterfaceStyle: 'automatic',
     primaryColor: TEAL,
     icon: resolveAsset('icon.png'),
@@ -26,6 +25,8 @@ module.exports = ({ projectRoot }) => {
       supportsTablet: true,
       config: { usesNonExemptEncryption: false },
       infoPlist: {
+        // On a sideways iPhone, the keyboard, header and footer leave no room for a form's fields.
+        UISupportedInterfaceOrientations: ['UIInterfaceOrientationPortrait'],
         NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
       },
     },
@@ -58,7 +59,8 @@ module.exports = ({ projectRoot }) => {
         },
       ],
       ['expo-secure-store', { faceIDPermission: false }],
-      'expo-localization',
+      // The app is in English, so its layout must not be mirrored for the device's language.
+      ['expo-localization', { supportsRTL: false }],
       [
         'expo-camera',
         {

@@ -51,7 +51,11 @@ test('the adaptive icon is 1024 px and has an alpha channel', async () => {
 test('tablets are supported in every orientation', () => {
   expect(config.ios.supportsTablet).toBe(true);
   expect(infoPlist['UISupportedInterfaceOrientations~ipad']).toHaveLength(4);
-  expect(manifest.application[0].activity[0].$['android:screenOrientation']).toBe('unspecified');
+  expect(manifest.application[0].activity[0].$['android:screenOrientation']).toBeUndefined();
+});
+
+test('an iPhone stays in portrait', () => {
+  expect(infoPlist.UISupportedInterfaceOrientations).toEqual(['UIInterfaceOrientationPortrait']);
 });
 
 test('iOS has permission texts for the camera and photos only', () => {
