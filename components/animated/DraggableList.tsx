@@ -71,7 +71,8 @@ export function DraggableList(props: ReorderableListProps): ReactElement {
         {...props}
         listProps={listProps}
         renderRow={(index) => (
-          <View style={indexes?.from === index && styles.placeholder}>
+          // If flattened, this view would reparent the handle when it is dimmed, ending the touch.
+          <View collapsable={false} style={indexes?.from === index && styles.placeholder}>
             <DraggableRow index={index} {...rowProps} />
             {indexes?.to === index && (
               <View

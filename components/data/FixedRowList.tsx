@@ -1,5 +1,5 @@
 import type { ComponentProps, ReactElement, ReactNode, Ref } from 'react';
-import { FlatList } from 'react-native';
+import { FlatList, useWindowDimensions } from 'react-native';
 
 export interface ReorderableListProps {
   rowIds: string[];
@@ -22,13 +22,16 @@ export function FixedRowList({
   renderRow,
   listProps,
 }: FixedRowListProps): ReactElement {
+  // FlatList renders the rows before initialScrollIndex only after a scroll event, which a list
+  // that fits its viewport never sends.
+  const isScrollable = rowIds.length * rowHeight > useWindowDimensions().height;
   return (
     <FlatList
       data={rowIds}
       keyExtractor={(id) => id}
       renderItem={({ index }) => renderRow(index, null)}
       getItemLayout={(_data, index) => ({ index, length: rowHeight, offset: index * rowHeight })}
-      initialScrollIndex={initialScrollIndex}
+      initialScrollIndex={isScrollable ? initialScrollIndex : 0}
       initialNumToRender={16}
       scrollEventThrottle={16}
       removeClippedSubviews={false}

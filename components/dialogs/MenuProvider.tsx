@@ -1,14 +1,20 @@
 import { ActionSheetProvider, type ActionSheetProviderRef } from '@expo/react-native-action-sheet';
-import { useCallback, useRef, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 import { initialWindowMetrics } from 'react-native-safe-area-context';
 
 import { MenuContext, type PickMenuItem } from '@/context/menu';
 import { usePalette } from '@/context/theme';
 import { typography } from '@/styles/tokens';
 
+/**
+ * ActionSheetProvider is a sibling of `children`. On Android its wrapper view is flattened except
+ * while a sheet is open, so as their parent it would detach and reattach every native screen.
+ */
 export function MenuProvider({ children }: { children: ReactNode }): ReactElement {
   const palette = usePalette();
   const actionSheet = useRef<ActionSheetProviderRef>(null);
+  const [isAndroidSheetOpen, setIsAndroidSheetOpen] = useState(false);
 
   const pickMenuItem = useCallback<PickMenuItem>(
     (title, items) =>
@@ -28,16 +34,30 @@ export function MenuProvider({ children }: { children: ReactNode }): ReactElemen
             paddingBottom: initialWindowMetrics?.insets.bottom,
           },
         };
-        actionSheet.current?.showActionSheetWithOptions(options, (index = items.length) =>
-          resolve(items[index]),
-        );
+        setIsAndroidSheetOpen(Platform.OS === 'android');
+        actionSheet.current?.showActionSheetWithOptions(options, (index = items.length) => {
+          setIsAndroidSheetOpen(false);
+          resolve(items[index]);
+        });
       }),
     [palette],
   );
 
   return (
-    <ActionSheetProvider ref={actionSheet}>
-      <MenuContext value={pickMenuItem}>{children}</MenuContext>
-    </ActionSheetProvider>
+    <View style={styles.fill}>
+      <View style={styles.fill} collapsable={false} aria-hidden={isAndroidSheetOpen}>
+        <MenuContext value={pickMenuItem}>{children}</MenuContext>
+      </View>
+      <View
+        style={[StyleSheet.absoluteFill, !isAndroidSheetOpen && styles.passThrough]}
+        collapsable={false}
+      >
+        <ActionSheetProvider ref={actionSheet}>
+          <View />
+        </ActionSheetProvider>
+      </View>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ fill: { flex: 1 }, passThrough: { pointerEvents: 'none' } });
