@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { ADD_BUTTON_SIZE } from '@/components/buttons/AddButton';
 import { usePullToSync } from '@/hooks/account/usePullToSync';
+import { useScrollToFocusedInput } from '@/hooks/core/useScrollToFocusedInput';
 import { contentColumn, space } from '@/styles/tokens';
 
 interface CardListProps<Item> {
@@ -21,9 +22,15 @@ export function CardList<Item extends { id: string }>({
   empty,
 }: CardListProps<Item>): ReactElement {
   const refreshProps = usePullToSync();
+  const listRef = useRef<FlatList<Item>>(null);
+  const focusScrollProps = useScrollToFocusedInput((offset) =>
+    listRef.current?.scrollToOffset({ offset }),
+  );
   return (
     <FlatList
+      ref={listRef}
       {...refreshProps}
+      {...focusScrollProps}
       data={items}
       renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
       ListHeaderComponent={header}

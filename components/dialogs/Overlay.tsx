@@ -8,7 +8,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { BackHandler, StyleSheet, View } from 'react-native';
+import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import { createStore, useStore } from 'zustand';
 
 import type { OverlayHostProps, OverlayProps } from './overlayProps';
@@ -20,10 +20,14 @@ const overlayState = createStore<ReadonlyMap<string, ReactNode>>(() => new Map()
  * Renders `children` in the OverlayHost. React Native's Modal is not used, because iOS cannot
  * present a second modal or a share sheet beside one, and toasts would be hidden under it.
  * `children` see the app-wide contexts and the screen's navigation, but no other screen context.
+ * They update one commit after their owner: see `useImmediateValue`.
  */
 export function Overlay({ onRequestClose, children }: OverlayProps): null {
   const id = useId();
   const navigation = useContext(NavigationContext);
+
+  // A covered input would keep receiving keystrokes. This runs before `children` can take focus.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
 
   useLayoutEffect(() => {
     const content = (

@@ -1,13 +1,12 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, type TextInputProps } from 'react-native';
 
 import { usePalette } from '@/context/theme';
 import { useAction } from '@/hooks/core/useAction';
 import type { FieldBinding } from '@/hooks/core/useFormState';
 
 import { FieldFrame, useFieldStyles } from './FieldFrame';
-
-const IS_WEB = Platform.OS === 'web';
+import { FieldInput } from './FieldInput';
 
 export interface TextFieldProps
   extends FieldBinding<string>, Omit<TextInputProps, 'value' | 'onChange' | 'style'> {
@@ -32,7 +31,6 @@ export function TextField({
   onSubmit,
   leading,
   trailing,
-  selectTextOnFocus,
   ...inputProps
 }: TextFieldProps): ReactElement {
   const fieldStyles = useFieldStyles();
@@ -55,8 +53,8 @@ export function TextField({
       isFocused={isFocused}
     >
       {leading}
-      <TextInput
-        ref={inputRef}
+      <FieldInput
+        inputRef={inputRef}
         aria-label={label}
         aria-invalid={error !== undefined}
         accessibilityHint={error ?? hint}
@@ -65,10 +63,7 @@ export function TextField({
         {...returnKeyProps}
         {...inputProps}
         onChangeText={onChange}
-        selectTextOnFocus={selectTextOnFocus && !IS_WEB}
         onFocus={(event) => {
-          // react-native-web selects after a timeout, by when a first digit may have been typed.
-          if (selectTextOnFocus && IS_WEB) (event.target as unknown as HTMLInputElement).select();
           setIsFocused(true);
           inputProps.onFocus?.(event);
         }}

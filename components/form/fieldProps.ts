@@ -1,3 +1,5 @@
+import type { TextInputProps } from 'react-native';
+
 import type { FieldBinding } from '@/hooks/core/useFormState';
 import type { Day } from '@/models/fields';
 
@@ -10,6 +12,11 @@ export interface ChoiceFieldProps<Value extends string> extends FieldBinding<Val
   label: string;
   hint?: string;
   options: readonly Option<Value>[];
+}
+
+export interface FieldInputProps extends TextInputProps, Pick<FieldBinding<string>, 'inputRef'> {
+  value: string;
+  onChangeText: (text: string) => void;
 }
 
 export interface DayFieldProps extends FieldBinding<Day | null> {

@@ -3,7 +3,7 @@ import { Text, type TextProps } from 'react-native';
 
 import { createStylesHook } from '@/context/theme';
 import type { Tone } from '@/styles/palettes';
-import { typography, type TextVariant } from '@/styles/tokens';
+import { MAX_FONT_SCALE, typography, type TextVariant } from '@/styles/tokens';
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -24,6 +24,7 @@ export function AppText({
   const styles = useStyles();
   return (
     <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...textProps}
       style={[
         styles.base,

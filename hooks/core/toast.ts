@@ -1,3 +1,4 @@
+import { AccessibilityInfo, Platform } from 'react-native';
 import Toast from 'react-native-toast-message';
 
 import { describeError } from '@/utils/errors';
@@ -8,6 +9,8 @@ export interface ToastAction {
 }
 
 export function showToast(message: string, action?: ToastAction): void {
+  // iOS has no live regions.
+  if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
   Toast.show({
     type: 'message',
     text1: message,

@@ -10,6 +10,7 @@ import { Inline } from '@/components/layout/Inline';
 import { AppText } from '@/components/ui/AppText';
 import { getDeviceLocale } from '@/device/locale';
 import { useMenu } from '@/hooks/core/useMenu';
+import { useScrollToFocusedInput } from '@/hooks/core/useScrollToFocusedInput';
 import { useEstimateField, type Editor } from '@/hooks/estimates/useEditor';
 import { useLineActions } from '@/hooks/estimates/useLineActions';
 import { createNewLineTarget, type LineSheetControls } from '@/hooks/estimates/useLineSheet';
@@ -59,6 +60,9 @@ export function LineList({
   const [picker, setPicker] = useState<{ sectionId: string | null } | null>(null);
   const [editedSection, setEditedSection] = useState<EstimateSection | 'new' | null>(null);
 
+  const focusScrollProps = useScrollToFocusedInput((offset) =>
+    listRef.current?.scrollToOffset({ offset }),
+  );
   const showMenu = useMenu();
   const lineActions = useLineActions(editor, onReorder);
   const showSectionMenu = useSectionMenu(editor, setEditedSection, onReorder);
@@ -138,7 +142,11 @@ export function LineList({
         // Clipping detaches off-screen views on Android, which blurs the inputs in the footer.
         removeClippedSubviews={false}
         keyboardShouldPersistTaps="handled"
-        onLayout={(event) => reportHeight('viewport', event.nativeEvent.layout.height)}
+        {...focusScrollProps}
+        onLayout={(event) => {
+          focusScrollProps.onLayout?.(event);
+          reportHeight('viewport', event.nativeEvent.layout.height);
+        }}
         onContentSizeChange={(_width, height) => reportHeight('content', height)}
         contentContainerStyle={styles.content}
       />

@@ -9,6 +9,8 @@ export function PagesView({ html }: { html: string }): ReactElement {
       source={{ html }}
       originWhitelist={['*']}
       javaScriptEnabled={false}
+      // Android would apply the system's font scale to text that is laid out at fixed positions.
+      textZoom={100}
       dataDetectorTypes={['none']}
       style={styles.pages}
     />
