@@ -82,7 +82,6 @@ export function PricePickerRow({
 const styles = StyleSheet.create({
   toggle: {
     flexGrow: 1,
-    flexShrink: 1,
     flexBasis: 170,
     minHeight: 52,
     flexDirection: 'row',

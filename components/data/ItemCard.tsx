@@ -56,5 +56,6 @@ export function ItemCard({
 }
 
 const styles = StyleSheet.create({
-  title: { flexGrow: 1, flexShrink: 1, flexBasis: '40%', minWidth: 120 },
+  // With flexShrink, Yoga ignores the flexBasis of a row's only flexible child and does not wrap.
+  title: { flexGrow: 1, flexBasis: '40%', minWidth: 120 },
 });

@@ -30,6 +30,8 @@ function ToastMessage({
       </AppText>
       {action && (
         <Touchable
+          // The toast's swipe handler would take over a press that moves by more than 2 points.
+          cancelable={false}
           style={styles.action}
           onPress={() => {
             hide();

@@ -12,7 +12,7 @@ import {
 import { Commands as androidCommands } from 'react-native/Libraries/Components/TextInput/AndroidTextInputNativeComponent';
 import { Commands as iosCommands } from 'react-native/Libraries/Components/TextInput/RCTSingelineTextInputNativeComponent';
 
-import { showToast } from '@/hooks/core/toast';
+import { showToast, showUndoToast } from '@/hooks/core/toast';
 import { seedEstimate } from '@/test/support/estimateFixtures';
 import {
   chooseMenuItem,
@@ -103,6 +103,13 @@ test('a reorder list that fits the screen shows the rows above the chosen one', 
   });
   await chooseMenuItem('Actions for Line 7', 'Reorder lines');
   expect(await screen.findAllByTestId('drag-handle')).toHaveLength(8);
+});
+
+test("a press on Undo is not handed over to the toast's swipe handler", async () => {
+  await startAsGuest();
+  await runAndFlush(() => showUndoToast('Line deleted', () => {}));
+  const undoButton = screen.getByRole('button', { name: 'Undo' });
+  expect(undoButton.props.onResponderTerminationRequest()).toBe(false);
 });
 
 if (Platform.OS === 'ios') {
