@@ -22,7 +22,8 @@ export function hashEstimateContent(estimate: EstimateContent, groups: LineGroup
     estimate.note,
     estimate.terms,
   ];
-  const groupValues = groups.map(({ section, lines }) => [
+  const printedGroups = groups.filter((group) => group.lines.length > 0);
+  const groupValues = printedGroups.map(({ section, lines }) => [
     section?.title ?? '',
     lines.map((line) => [
       line.type,
