@@ -1,7 +1,7 @@
-import MaterialIcons from '@expo/vector-icons/MaterialIcons';
 import type { ReactElement } from 'react';
 
 import { usePalette } from '@/context/theme';
+import { MaterialIcons } from '@/device/uiFonts';
 import type { Tone } from '@/styles/palettes';
 
 export type IconName = keyof typeof MaterialIcons.glyphMap;
