@@ -16,7 +16,7 @@ export type CustomerDetails = Pick<Job, CustomerField>;
 
 /** Derived from jobs: there is no customer table. */
 export interface Customer {
-  /** The latest non-empty value of each field. */
+  /** Those of the newest job that has more than a name, so that a cleared field stays cleared. */
   details: CustomerDetails;
   /** Newest first. */
   jobs: Job[];
@@ -77,7 +77,8 @@ function groupLinkedJobs(jobs: readonly Job[]): Set<Job>[] {
 
 function createCustomer(jobs: Iterable<Job>): Customer {
   const sortedJobs = [...jobs].sort((a, b) => b.createdAt - a.createdAt);
-  const details = buildDetails((field) => sortedJobs.find((job) => job[field])?.[field] ?? '');
+  const latestJob = sortedJobs.find((job) => listIdentityKeys(job).length > 0) ?? sortedJobs[0];
+  const details = buildDetails((field) => latestJob?.[field] ?? '');
   return { details, jobs: sortedJobs };
 }
 

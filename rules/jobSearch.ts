@@ -12,9 +12,11 @@ type JobMatcher = (entry: JobSearchEntry) => boolean;
 
 export function createJobSearchEntry(job: JobDetails): JobSearchEntry {
   const { title, customerName, customerPhone, siteAddress, billingAddress } = job;
+  // People type postcodes without their space.
+  const compactAddress = siteAddress.replace(/[ -]/g, '');
   return {
     text: normalizeForSearch(
-      [title, customerName, customerPhone, siteAddress, billingAddress].join('\n'),
+      [title, customerName, customerPhone, siteAddress, compactAddress, billingAddress].join('\n'),
     ),
     phoneDigits: extractPhoneDigits(customerPhone),
   };

@@ -11,8 +11,10 @@ export interface MeasuredAmounts {
   /** The parts minus the openings. */
   net: Thousandths;
   withWaste: Thousandths;
-  /** `withWaste`, or the whole packs that cover it. */
-  quantity: Thousandths;
+  /** The whole packs that cover `withWaste`; null without a pack size. */
+  packCount: number | null;
+  /** What those packs cover, or else `withWaste`. */
+  size: Thousandths;
 }
 
 export function getDimensionNames(kind: Measurement['kind']): ('length' | 'width')[] {
@@ -49,9 +51,11 @@ export function calculateMeasurement(
     exactNet * BigInt(MAX_PERCENT + wastePct),
     baseUnitsPerThousandth * BigInt(MAX_PERCENT),
   );
+  const packCount = packSize === null ? null : Math.ceil(withWaste / packSize);
   return {
     net: divideAndRound(exactNet, baseUnitsPerThousandth),
     withWaste,
-    quantity: packSize === null ? withWaste : Math.ceil(withWaste / packSize) * 1000,
+    packCount,
+    size: packCount === null || packSize === null ? withWaste : packCount * packSize,
   };
 }

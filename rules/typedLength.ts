@@ -12,7 +12,7 @@ export const BASE_UNITS = { metric: 1_000_000, imperial: 12 * BASE_UNITS_PER_INC
 
 const METRIC_SCALES: Record<string, number> = { mm: 1000, cm: 10_000 };
 const METRIC_PATTERN = /^(.*?)\s*(mm|cm|m)?$/;
-const INCH_PATTERN = /^(.*?)[\s-]*(?:(\d+)\/(2|4|8|16|32|64))?\s*"?$/;
+const MIXED_NUMBER_PATTERN = /^(.*?)[\s-]*(?:(\d+)\/(2|4|8|16|32|64))?\s*$/;
 
 /** Parses a length as typed (`3,2`, `240 cm`, `12' 7 1/2"`) to `BASE_UNITS[system]` per m or ft. */
 export function parseTypedLength(
@@ -41,23 +41,28 @@ function parseMetric(text: string, mark: DecimalMark): ParseResult {
   return parseComponent(number, METRIC_SCALES[unit] ?? BASE_UNITS.metric, mark);
 }
 
+function parseMixedNumber(text: string, scale: number, mark: DecimalMark): ParseResult {
+  const [, wholeText = text, numerator = 0, denominator = 1] =
+    MIXED_NUMBER_PATTERN.exec(text) ?? [];
+  const whole = parseComponent(wholeText, scale, mark);
+  const fraction = (Number(numerator) * scale) / Number(denominator);
+  return whole.ok ? { ok: true, value: whole.value + fraction } : whole;
+}
+
 function parseImperial(typedText: string, mark: DecimalMark): ParseResult {
   const text = typedText
-    .replace(/feet|foot|ft|[’‘′]/g, "'")
-    .replace(/inches|inch|in|''|[”“″]/g, '"')
+    .replace(/[¼-¾⅛-⅞]/g, (fraction) => ` ${fraction.normalize('NFKD').replace('⁄', '/')}`)
+    .replace(/feet|foot|ft\.?|[’‘′]/g, "'")
+    .replace(/inches|inch|in\.?|''|[”“″]/g, '"')
     // Drawings put a hyphen between feet and inches: 12'-7".
     .replace(/'\s*-/, "'");
-  if (!/['"]/.test(text)) return parseComponent(text, BASE_UNITS.imperial, mark);
+  if (!/['"]/.test(text)) return parseMixedNumber(text, BASE_UNITS.imperial, mark);
 
   const footMarkIndex = text.indexOf("'");
   const feetText = text.slice(0, Math.max(footMarkIndex, 0));
-  const remainder = text.slice(footMarkIndex + 1);
-  const [, inchesText = '', numerator = 0, denominator = 1] = INCH_PATTERN.exec(remainder) ?? [];
-
-  const feet = parseComponent(feetText, BASE_UNITS.imperial, mark);
-  const inches = parseComponent(inchesText, BASE_UNITS_PER_INCH, mark);
+  const inchesText = text.slice(footMarkIndex + 1).replace(/"$/, '');
+  const feet = parseMixedNumber(feetText, BASE_UNITS.imperial, mark);
+  const inches = parseMixedNumber(inchesText, BASE_UNITS_PER_INCH, mark);
   if (!feet.ok) return feet;
-  if (!inches.ok) return inches;
-  const fraction = (Number(numerator) * BASE_UNITS_PER_INCH) / Number(denominator);
-  return { ok: true, value: feet.value + inches.value + fraction };
+  return inches.ok ? { ok: true, value: feet.value + inches.value } : inches;
 }

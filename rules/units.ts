@@ -1,5 +1,7 @@
-import type { LineType } from '@/models/fields';
+import type { LineType, Thousandths } from '@/models/fields';
 import type { Measurement } from '@/models/measurement';
+
+import { divideAndRound } from './money';
 
 type UnitSystem = Measurement['system'];
 
@@ -40,14 +42,29 @@ export function isCustomUnit(unit: string): boolean {
   return !STANDARD_UNITS.has(unit);
 }
 
-/** The unit of a measured quantity. A custom unit, or a chosen kind of pack, is kept. */
-export function resolveMeasuredUnit(
-  { system, kind, packSize }: Measurement,
+/** A measured amount, in the measurement's own unit or in whole packs. */
+export interface MeasuredQuantity {
+  quantity: Thousandths;
+  isPackCount: boolean;
+}
+
+const SQUARE_FEET_PER_SQUARE_YARD = 9n;
+
+/** Keeps `currentUnit` where the amount can be expressed in it, and trusts a custom unit. */
+export function convertMeasuredQuantity(
+  { system, kind }: Measurement,
+  { quantity, isPackCount }: MeasuredQuantity,
   currentUnit: string,
-): string {
-  if (isCustomUnit(currentUnit)) return currentUnit;
-  if (packSize === null) return MEASURED_UNITS[system][kind];
-  return PACK_UNITS.includes(currentUnit) ? currentUnit : PACK_UNIT;
+): { qty: Thousandths; unit: string } {
+  const unit = isPackCount ? PACK_UNIT : MEASURED_UNITS[system][kind];
+  if (unit === 'sq ft' && currentUnit === 'sq yd') {
+    return {
+      qty: divideAndRound(BigInt(quantity), SQUARE_FEET_PER_SQUARE_YARD),
+      unit: currentUnit,
+    };
+  }
+  const keepsUnit = isCustomUnit(currentUnit) || (isPackCount && PACK_UNITS.includes(currentUnit));
+  return { qty: quantity, unit: keepsUnit ? currentUnit : unit };
 }
 
 /** The fields to set when a new line's type changes: a unit left at its default follows the type. */

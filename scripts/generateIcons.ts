@@ -18,12 +18,12 @@ function drawTile(cornerRadius: number): string {
   return `<rect width="1024" height="1024" rx="${cornerRadius}" fill="#0A7EA4"/>${MARK}`;
 }
 
-void writeIcon('icon.png', 1024, drawTile(0));
-void writeIcon('logo.png', 512, drawTile(228));
+void writeIcon('assets/icon.png', 1024, drawTile(0));
+void writeIcon('assets/logo.png', 512, drawTile(228));
 void writeIcon('public/app-icon.png', 512, drawTile(0));
 // Android masks an adaptive icon down to its central 61%.
 void writeIcon(
-  'adaptive-icon.png',
+  'assets/adaptive-icon.png',
   1024,
   `<g transform="translate(184 184) scale(.64)">${MARK}</g>`,
 );

@@ -1,11 +1,10 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { ButtonBar } from '@/components/buttons/ButtonBar';
+import { PinnedNotice } from '@/components/layout/PinnedNotice';
 import { Banner } from '@/components/ui/Banner';
 import { useGuestBackupNotice } from '@/hooks/account/useGuestBackupNotice';
-import { contentColumn, space } from '@/styles/tokens';
 
 export const GUEST_BACKUP_MESSAGE = 'Your work is only on this device. A free account backs it up.';
 
@@ -14,20 +13,16 @@ export function GuestBackupNotice({ isSent }: { isSent: boolean }): ReactElement
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const { isVisible, dismissNotice } = useGuestBackupNotice(isSent && isFocused);
-  if (!isVisible) return null;
+  if (!isVisible || !isSent) return null;
 
   return (
-    <View style={styles.notice} aria-live="polite">
+    <PinnedNotice>
       <Banner message={GUEST_BACKUP_MESSAGE}>
         <ButtonBar
           secondary={{ label: 'Not now', onPress: dismissNotice }}
           primary={{ label: 'Create account', onPress: () => navigation.navigate('CreateAccount') }}
         />
       </Banner>
-    </View>
+    </PinnedNotice>
   );
 }
-
-const styles = StyleSheet.create({
-  notice: { ...contentColumn, paddingHorizontal: space.lg, paddingVertical: space.sm },
-});

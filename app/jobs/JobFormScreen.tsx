@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { createNewEstimateParams } from '@/app/estimates/newEstimate';
 import type { ScreenProps } from '@/app/navigation/types';
 import { ButtonBar } from '@/components/buttons/ButtonBar';
+import { RestoredDraftNotice } from '@/components/form/RestoredDraftNotice';
 import { MissingScreen } from '@/components/layout/MissingScreen';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollArea } from '@/components/layout/ScrollArea';
@@ -55,6 +56,7 @@ function JobForm({ navigation, route, editedJob }: JobFormProps): ReactElement {
       }
     >
       <ScrollArea>
+        <RestoredDraftNotice form={form} />
         <JobFields form={form} editedJob={editedJob} />
       </ScrollArea>
     </Screen>

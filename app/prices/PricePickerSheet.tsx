@@ -4,9 +4,10 @@ import { AppButton } from '@/components/buttons/AppButton';
 import { ButtonBar } from '@/components/buttons/ButtonBar';
 import { IconButton } from '@/components/buttons/IconButton';
 import { CardList } from '@/components/data/CardList';
-import { ValueRow } from '@/components/data/ValueRow';
 import { BottomSheet } from '@/components/dialogs/BottomSheet';
 import { SearchField } from '@/components/form/SearchField';
+import { Inline } from '@/components/layout/Inline';
+import { AppText } from '@/components/ui/AppText';
 import { getDeviceLocale } from '@/device/locale';
 import { useEstimateField, type Editor } from '@/hooks/estimates/useEditor';
 import { usePriceItemsByRecency } from '@/hooks/prices/usePriceItems';
@@ -32,7 +33,7 @@ export function PricePickerSheet({
 }: PricePickerSheetProps): ReactElement {
   const [query, setQuery] = useState('');
   const items = usePriceItemsByRecency(query);
-  const selection = usePriceSelection(editor.estimateId);
+  const selection = usePriceSelection(sectionId ?? editor.estimateId);
   const currency = useEstimateField(editor.estimateId, 'currency');
   const { selectedCount, lines } = selection;
 
@@ -56,10 +57,14 @@ export function PricePickerSheet({
       footer={
         selectedCount > 0 && (
           <>
-            <ValueRow
-              label="Selected"
-              value={getDeviceLocale().formatMoney(calculateSubtotal(lines), currency)}
-            />
+            <Inline>
+              <AppText variant="detail" tone="muted" numberOfLines={2} fill>
+                {lines.map((line) => line.description).join(' · ')}
+              </AppText>
+              <AppText variant="strong">
+                {getDeviceLocale().formatMoney(calculateSubtotal(lines), currency)}
+              </AppText>
+            </Inline>
             <ButtonBar
               secondary={{ label: 'Cancel', onPress: clearAndClose }}
               primary={{

@@ -19,10 +19,14 @@ export const UnitField = memo(function UnitField({
   onChange,
 }: UnitFieldProps): ReactElement {
   const units = useUnitOptions(value.trim());
-  const [isTyping, setIsTyping] = useState(false);
-  const stopTyping = (): void => setIsTyping(false);
+  // Null unless the text field is shown.
+  const [unitBeforeTyping, setUnitBeforeTyping] = useState<string | null>(null);
 
-  if (isTyping) {
+  if (unitBeforeTyping !== null) {
+    const stopTyping = (): void => {
+      if (value.trim() === '') onChange(unitBeforeTyping);
+      setUnitBeforeTyping(null);
+    };
     return (
       <TextField
         label="Unit"
@@ -47,7 +51,7 @@ export const UnitField = memo(function UnitField({
         { value: OTHER_UNIT, label: 'Other…' },
       ]}
       onChange={(unit) => {
-        setIsTyping(unit === OTHER_UNIT);
+        if (unit === OTHER_UNIT) setUnitBeforeTyping(value);
         onChange(unit === OTHER_UNIT ? '' : unit);
       }}
     />

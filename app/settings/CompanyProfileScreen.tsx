@@ -69,7 +69,7 @@ export function CompanyProfileScreen({ navigation }: ScreenProps<'CompanyProfile
         {...form.bindField('taxId', 'address')}
       />
       <TextField label="Address" multiline autoCapitalize="words" {...form.bindField('address')} />
-      <FieldRow>
+      <FieldRow minFieldWidth={240}>
         <SelectField label="Currency" options={CURRENCY_OPTIONS} {...form.bindField('currency')} />
         <NumberField
           label="Default tax %"

@@ -8,6 +8,7 @@ import { TextField } from '@/components/form/TextField';
 import { Card } from '@/components/layout/Card';
 import { FormScreen } from '@/components/layout/FormScreen';
 import { AppText } from '@/components/ui/AppText';
+import { useDialog } from '@/context/dialog';
 import { useLocalStore } from '@/context/localStore';
 import { useFormState } from '@/hooks/core/useFormState';
 import { useStoreSelector } from '@/hooks/core/useStoreSelector';
@@ -24,6 +25,7 @@ export function EstimateNumbersScreen({
   navigation,
 }: ScreenProps<'EstimateNumbers'>): ReactElement {
   const store = useLocalStore();
+  const dialog = useDialog();
   const { estimatePrefix } = useStoreSelector(selectCompany);
   const currentNumber = useStoreSelector(selectNextSequenceNumber);
   const form = useFormState(
@@ -36,13 +38,26 @@ export function EstimateNumbersScreen({
   });
   const typedSettings = schema.safeParse(form.values).data;
 
+  async function confirmAndSave(): Promise<boolean> {
+    const nextNumber = typedSettings?.nextNumber ?? currentNumber;
+    const isConfirmed =
+      nextNumber === currentNumber ||
+      (await dialog.askConfirmation({
+        title: `Continue from ${nextNumber}?`,
+        message: 'You cannot go back to a lower number.',
+        confirmLabel: 'Continue',
+      }));
+    return (
+      isConfirmed &&
+      form.submitForm(schema, (_values, editedValues) => saveNumberSettings(store, editedValues))
+    );
+  }
+
   return (
     <FormScreen
       title="Estimate numbers"
       form={form}
-      onSave={() =>
-        form.submitForm(schema, (_values, editedValues) => saveNumberSettings(store, editedValues))
-      }
+      onSave={confirmAndSave}
       onClose={navigation.goBack}
     >
       <FieldRow>
@@ -62,7 +77,8 @@ export function EstimateNumbersScreen({
       </FieldRow>
       <AppText variant="detail" tone="muted">
         The next number can only go up, so that no number is used twice. Existing estimates keep
-        theirs.
+        theirs. With an account, each device sets ten numbers aside for working offline, so several
+        devices leave gaps.
       </AppText>
       {typedSettings && (
         <Card tinted>

@@ -7,6 +7,7 @@ import { DayField } from '@/components/form/DayField';
 import { FieldRow } from '@/components/form/FieldRow';
 import { NumberField } from '@/components/form/NumberField';
 import { SegmentedControl } from '@/components/form/SegmentedControl';
+import { RestoredDraftNotice } from '@/components/form/RestoredDraftNotice';
 import { TextField } from '@/components/form/TextField';
 import { MissingScreen } from '@/components/layout/MissingScreen';
 import { Screen } from '@/components/layout/Screen';
@@ -60,6 +61,7 @@ function ServiceRecordForm({ tool, record, onClose }: ServiceRecordFormProps): R
       }
     >
       <ScrollArea>
+        <RestoredDraftNotice form={form} />
         <ToolField {...form.bindField('toolId')} />
         <SegmentedControl label="Kind" options={KIND_OPTIONS} {...form.bindField('kind')} />
         <TextField

@@ -4,6 +4,7 @@ import type { ScreenProps } from '@/app/navigation/types';
 import { ButtonBar } from '@/components/buttons/ButtonBar';
 import { DayField } from '@/components/form/DayField';
 import { NumberField } from '@/components/form/NumberField';
+import { RestoredDraftNotice } from '@/components/form/RestoredDraftNotice';
 import { TextField } from '@/components/form/TextField';
 import { MissingScreen } from '@/components/layout/MissingScreen';
 import { Screen } from '@/components/layout/Screen';
@@ -38,6 +39,7 @@ function ToolForm({ tool, navigation }: ToolFormProps): ReactElement {
       }
     >
       <ScrollArea>
+        <RestoredDraftNotice form={form} />
         <TextField label="Name" autoFocus {...form.bindField('name', 'serial')} />
         <TextField
           label="Serial number"

@@ -51,7 +51,7 @@ const DraggableRow = memo(function DraggableRow({
 
 /** While a row is dragged, a copy follows the finger and a marker shows where it will land. */
 export function DraggableList(props: ReorderableListProps): ReactElement {
-  const { rowIds, rowHeight, renderRow, onMove } = props;
+  const { listRef, rowIds, rowHeight, renderRow, onMove } = props;
   const styles = useStyles();
   const floatingTop = useSharedValue(0);
   const floatingStyle = useAnimatedStyle(() => ({
@@ -59,6 +59,7 @@ export function DraggableList(props: ReorderableListProps): ReactElement {
   }));
   const setFloatingTop = useCallback((top: number) => floatingTop.set(top), [floatingTop]);
   const { indexes, handlers, listProps } = useRowDrag<string>(
+    listRef,
     rowIds.length,
     rowHeight,
     setFloatingTop,

@@ -12,6 +12,8 @@ import {
 import { useAction } from '@/hooks/core/useAction';
 import { MIN_TARGET_SIZE } from '@/styles/tokens';
 
+import { acceptTap } from './doubleTap';
+
 interface TouchableProps extends Omit<PressableProps, 'onPress' | 'style' | 'children'> {
   /** May be async: see `useAction`. */
   onPress: () => unknown;
@@ -24,8 +26,6 @@ interface TouchableProps extends Omit<PressableProps, 'onPress' | 'style' | 'chi
 // ARIA calls a toggled button "pressed"; iOS and Android call it "selected".
 const SELECTED_PROP = Platform.OS === 'web' ? 'aria-pressed' : 'aria-selected';
 
-let lastPressedId: string | undefined;
-
 /** The base of every tappable control: thumb-sized, with feedback, and safe to tap twice. */
 export function Touchable({
   onPress,
@@ -36,13 +36,8 @@ export function Touchable({
   const runAction = useAction(onPress);
   const id = useId();
 
-  // Browsers switch screens without a transition, so the second tap of a double tap can hit a
-  // control of the next screen. Only browsers set `detail`, the count of consecutive taps.
   function handlePress(event?: GestureResponderEvent): void {
-    const { detail: tapCount = 1 } = (event?.nativeEvent ?? {}) as { detail?: number };
-    if (tapCount > 1 && lastPressedId !== id) return;
-    lastPressedId = id;
-    runAction();
+    if (!event || acceptTap(id, event.nativeEvent)) runAction();
   }
 
   return (

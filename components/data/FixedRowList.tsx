@@ -1,7 +1,8 @@
-import type { ComponentProps, ReactElement, ReactNode, Ref } from 'react';
+import type { ComponentProps, ReactElement, ReactNode, RefObject } from 'react';
 import { FlatList, useWindowDimensions } from 'react-native';
 
 export interface ReorderableListProps {
+  listRef: RefObject<FlatList<string> | null>;
   rowIds: string[];
   rowHeight: number;
   initialScrollIndex: number;
@@ -11,11 +12,12 @@ export interface ReorderableListProps {
 }
 
 interface FixedRowListProps extends ReorderableListProps {
-  listProps?: Partial<ComponentProps<typeof FlatList<string>>> & { ref: Ref<FlatList<string>> };
+  listProps?: Partial<ComponentProps<typeof FlatList<string>>>;
 }
 
 /** Rows of one height. DraggableList adds dragging to it. */
 export function FixedRowList({
+  listRef,
   rowIds,
   rowHeight,
   initialScrollIndex,
@@ -27,6 +29,7 @@ export function FixedRowList({
   const isScrollable = rowIds.length * rowHeight > useWindowDimensions().height;
   return (
     <FlatList
+      ref={listRef}
       data={rowIds}
       keyExtractor={(id) => id}
       renderItem={({ index }) => renderRow(index, null)}

@@ -12,12 +12,14 @@ interface NumberFieldProps extends TextFieldProps {
   kind: NumberKind;
 }
 
-/** Holds text, not a number, so that "12," can be typed. It shows its own parse error on blur. */
+/** Holds text, not a number, so that "12," can be typed. It shows its own parse errors. */
 export function NumberField({ kind, ...fieldProps }: NumberFieldProps): ReactElement {
   const [isTyping, setIsTyping] = useState(false);
   const result = parseNumberText(fieldProps.value, kind);
   const failure = result.ok || result.reason === 'empty' ? undefined : result;
   const isAmbiguous = failure?.reason === 'ambiguous';
+  // "1 2" may become "1 250", and a quantity of "0" may become "0.5".
+  const mayBecomeValid = failure?.reason === 'not a number' || !/[1-9]/.test(fieldProps.value);
 
   return (
     <Column gap="xs">
@@ -25,7 +27,7 @@ export function NumberField({ kind, ...fieldProps }: NumberFieldProps): ReactEle
         inputMode="decimal"
         selectTextOnFocus
         {...fieldProps}
-        error={fieldProps.error ?? (isAmbiguous || !isTyping ? failure?.message : undefined)}
+        error={fieldProps.error ?? (isTyping && mayBecomeValid ? undefined : failure?.message)}
         onChange={(text) => {
           setIsTyping(true);
           fieldProps.onChange(text);

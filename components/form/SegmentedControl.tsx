@@ -24,7 +24,7 @@ export function SegmentedControl<Value extends string>({
           <Touchable
             key={option.value}
             isSelected={isSelected}
-            onPress={() => onChange(option.value)}
+            onPress={() => (isSelected ? undefined : onChange(option.value))}
             style={[styles.segment, isSelected && styles.selectedSegment]}
           >
             <AppText

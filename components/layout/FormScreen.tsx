@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { ButtonBar } from '@/components/buttons/ButtonBar';
+import { RestoredDraftNotice } from '@/components/form/RestoredDraftNotice';
 import { useLeaveGuard, type GuardedForm } from '@/hooks/core/useLeaveGuard';
 
 import { Screen } from './Screen';
@@ -43,7 +44,10 @@ export function FormScreen({
         />
       }
     >
-      <ScrollArea>{children}</ScrollArea>
+      <ScrollArea>
+        <RestoredDraftNotice form={form} />
+        {children}
+      </ScrollArea>
     </Screen>
   );
 }

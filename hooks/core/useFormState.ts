@@ -32,7 +32,9 @@ export interface FormState<Values> extends FieldControls<FieldName<Values>> {
     schema: z.ZodMiniType<Output>,
     save: (values: Output, editedValues: Partial<Output>) => Promise<unknown>,
   ) => Promise<boolean>;
+  /** For a form that closes. `resetValues` is for one that stays open. */
   discardChanges: () => void;
+  resetValues: () => void;
   /** True from a successful submit or a discard until the next edit. */
   isFinished: () => boolean;
 }
@@ -89,6 +91,7 @@ export function useFormState<Values extends object>(
       return true;
     },
     discardChanges: finishForm,
+    resetValues: () => updateEdits(() => null),
     isFinished: () => isFinishedRef.current,
   };
 }

@@ -4,7 +4,10 @@ import { useDialog } from '@/context/dialog';
 
 import type { FormState } from './useFormState';
 
-export type GuardedForm = Pick<FormState<object>, 'hasChanges' | 'isFinished' | 'discardChanges'>;
+export type GuardedForm = Pick<
+  FormState<object>,
+  'hasChanges' | 'isFinished' | 'discardChanges' | 'resetValues'
+>;
 
 /** Asks before the screen closes with unsaved changes, by any route: Cancel, Back or a swipe. */
 export function useLeaveGuard(form: GuardedForm): void {

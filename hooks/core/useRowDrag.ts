@@ -16,9 +16,7 @@ interface RowDrag<Item> {
   /** Null unless a row is being dragged. */
   indexes: { from: number; to: number } | null;
   handlers: DragHandlers;
-  listProps: Pick<FlatListProps<Item>, 'onScroll' | 'onLayout'> & {
-    ref: RefObject<FlatList<Item> | null>;
-  };
+  listProps: Pick<FlatListProps<Item>, 'onScroll' | 'onLayout'>;
 }
 
 /**
@@ -26,11 +24,11 @@ interface RowDrag<Item> {
  * `onRowTopChange` receives the dragged row's distance from the top of the list's viewport.
  */
 export function useRowDrag<Item>(
+  listRef: RefObject<FlatList<Item> | null>,
   rowCount: number,
   rowHeight: number,
   onRowTopChange: (top: number) => void,
 ): RowDrag<Item> {
-  const listRef = useRef<FlatList<Item>>(null);
   const geometry = useRef({ scrollOffset: 0, viewportHeight: 0, startTop: 0, rowTop: 0 });
   const [fromIndex, setFromIndex] = useState<number | null>(null);
   const [toIndex, setToIndex] = useState(0);
@@ -53,7 +51,7 @@ export function useRowDrag<Item>(
       setToIndex(findDropIndex());
     }, FRAME_MS);
     return () => clearInterval(timer);
-  }, [fromIndex, rowHeight, findDropIndex]);
+  }, [fromIndex, listRef, rowHeight, findDropIndex]);
 
   const handlers = useMemo<DragHandlers>(() => {
     function moveDrag(translationY: number): void {
@@ -79,7 +77,6 @@ export function useRowDrag<Item>(
     indexes: fromIndex === null ? null : { from: fromIndex, to: toIndex },
     handlers,
     listProps: {
-      ref: listRef,
       onScroll: (event) => (geometry.current.scrollOffset = event.nativeEvent.contentOffset.y),
       onLayout: (event) => (geometry.current.viewportHeight = event.nativeEvent.layout.height),
     },

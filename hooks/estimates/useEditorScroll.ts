@@ -15,9 +15,11 @@ export interface EditorScroll {
   listRef: RefObject<FlatList<OutlineItem> | null>;
   scrollToTotals: () => void;
   reportHeight: (part: keyof Heights, height: number) => void;
+  /** For a row that the list has not measured yet. */
+  scrollToEstimatedIndex: (info: { index: number; averageItemLength: number }) => void;
 }
 
-/** Scrolls to the totals on request, and keeps the add buttons in reach as lines are appended. */
+/** Scrolls to the totals on request, and to each line as it is added. */
 export function useEditorScroll(outline: OutlineItem[]): EditorScroll {
   const listRef = useRef<FlatList<OutlineItem>>(null);
   const heights = useRef<Heights>({ viewport: 0, content: 0, footer: 0 });
@@ -40,11 +42,19 @@ export function useEditorScroll(outline: OutlineItem[]): EditorScroll {
   }
 
   useEffect(() => {
-    const lastId = outline.at(-1)?.id;
-    const wasAppended = lastId && !previousOutline.current.some((item) => item.id === lastId);
-    if (wasAppended) scrollToTarget('addButtons');
+    const previousIds = new Set(previousOutline.current.map((item) => item.id));
+    const index = outline.findLastIndex((item) => !previousIds.has(item.id));
+    if (index >= 0 && index === outline.length - 1) scrollToTarget('addButtons');
+    else if (index >= 0) listRef.current?.scrollToIndex({ index, viewPosition: 0.5 });
     previousOutline.current = outline;
   }, [outline, scrollToTarget]);
 
-  return { listRef, scrollToTotals: () => scrollToTarget('totals'), reportHeight };
+  return {
+    listRef,
+    scrollToTotals: () => scrollToTarget('totals'),
+    reportHeight,
+    scrollToEstimatedIndex({ index, averageItemLength }) {
+      listRef.current?.scrollToOffset({ offset: index * averageItemLength - MARGIN });
+    },
+  };
 }

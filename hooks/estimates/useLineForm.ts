@@ -1,13 +1,18 @@
 import { useEffect, useLayoutEffect, useState } from 'react';
 
-import { showErrorToast } from '@/hooks/core/toast';
+import { showErrorToast, showUndoToast } from '@/hooks/core/toast';
 import { useFormState, type FormState } from '@/hooks/core/useFormState';
 import { useStableHandlers } from '@/hooks/core/useStableHandlers';
 import type { EstimateLine } from '@/models/estimateLine';
-import type { LineType, Thousandths } from '@/models/fields';
+import type { LineType } from '@/models/fields';
 import type { Measurement } from '@/models/measurement';
 import type { LineTemplate } from '@/rules/lineTemplate';
-import { getTypeChange, resolveMeasuredUnit } from '@/rules/units';
+import {
+  getTypeChange,
+  convertMeasuredQuantity,
+  DEFAULT_UNITS,
+  type MeasuredQuantity,
+} from '@/rules/units';
 import { addLines, updateLine } from '@/services/entities/estimateLine';
 import {
   getLineDraftKey,
@@ -42,7 +47,7 @@ export interface LineFormActions {
   changeUnit: (unit: string) => void;
   applyTemplate: (template: LineTemplate) => void;
   setIsMeasuring: (isMeasuring: boolean) => void;
-  applyMeasurement: (measurement: Measurement, quantity: Thousandths) => void;
+  applyMeasurement: (measurement: Measurement, quantity: MeasuredQuantity) => void;
   saveAsPriceItem: () => Promise<void>;
   saveAndClose: () => Promise<void>;
   saveAndAddAnother: () => Promise<void>;
@@ -72,6 +77,7 @@ export function useLineForm({
   const { values } = form;
   const [isMeasuring, setIsMeasuring] = useState(false);
   const hasInput = storedLine ? form.hasChanges : !isBlankLine(values);
+  const isUnfinished = hasInput || isMeasuring;
 
   useLayoutEffect(() => {
     liveInput.setState({ line: { id: lineId, priced: parsePricedLine(values) } });
@@ -79,8 +85,8 @@ export function useLineForm({
   useLayoutEffect(() => () => liveInput.setState({ line: null }), [liveInput]);
 
   useEffect(() => {
-    setUnfinishedLine(store, editor, hasInput ? formTarget : null).catch(showErrorToast);
-  }, [store, editor, hasInput, formTarget]);
+    setUnfinishedLine(store, editor, isUnfinished ? formTarget : null).catch(showErrorToast);
+  }, [store, editor, isUnfinished, formTarget]);
 
   async function discardAndClose(): Promise<void> {
     form.discardChanges();
@@ -121,13 +127,20 @@ export function useLineForm({
     changeUnit: (unit) => form.setValues({ unit }),
     applyTemplate(template) {
       form.setValues({ ...template, unitPrice: formatNumberText(template.unitPrice, 'price') });
+      if (values.measurement && template.unit !== values.unit) form.setValues({ qty: '' });
       form.focusField('qty');
     },
     setIsMeasuring,
     applyMeasurement(measurement, quantity) {
-      const unit = resolveMeasuredUnit(measurement, values.unit);
-      form.setValues({ measurement, unit, qty: formatNumberText(quantity, 'quantity') });
+      const { qty, unit } = convertMeasuredQuantity(measurement, quantity, values.unit);
+      form.setValues({ measurement, unit, qty: formatNumberText(qty, 'quantity') });
       setIsMeasuring(false);
+
+      // A price for one unit would give a wrong total in another.
+      const hasChosenUnit = storedLine || values.unit !== DEFAULT_UNITS[values.type];
+      if (unit === values.unit || values.unitPrice === '' || !hasChosenUnit) return;
+      form.setValues({ unitPrice: '' });
+      form.showErrors({ unitPrice: `Enter the price per ${unit}.` });
     },
     async saveAsPriceItem() {
       const line = form.validateValues(lineFormSchema, values);
@@ -136,8 +149,11 @@ export function useLineForm({
     saveAndClose,
     saveAndAddAnother,
     async closeForm() {
-      if (hasInput && !lineFormSchema.safeParse(values).success) setFormTarget(null);
-      else await saveAndClose().finally(() => setFormTarget(null));
+      if (hasInput && !lineFormSchema.safeParse(values).success) return setFormTarget(null);
+      await saveAndClose().finally(() => setFormTarget(null));
+      if (!storedLine || !hasInput) return;
+      const previousFields = lineFormSchema.parse(initialValues);
+      showUndoToast('Line saved', () => updateLine(store, editor, lineId, previousFields));
     },
     async deleteLine() {
       await discardAndClose();

@@ -3,7 +3,7 @@ import * as z from 'zod/mini';
 
 import { getDeviceLocale } from '@/device/locale';
 import { useFormState, type FormState } from '@/hooks/core/useFormState';
-import { MAX_QUANTITY, MIN_QUANTITY, type Thousandths } from '@/models/fields';
+import { MAX_QUANTITY, MIN_QUANTITY } from '@/models/fields';
 import { measurementSchema, type Measurement } from '@/models/measurement';
 import { UserError } from '@/models/userError';
 import {
@@ -14,7 +14,7 @@ import {
   type MeasurementPart,
 } from '@/rules/measure';
 import { parseTypedLength } from '@/rules/typedLength';
-import { suggestUnitSystem } from '@/rules/units';
+import { suggestUnitSystem, type MeasuredQuantity } from '@/rules/units';
 import { createNumberTextSchema, formatNumberText } from '@/services/numberText';
 
 const measureFormSchema = z.extend(measurementSchema, {
@@ -30,13 +30,13 @@ interface MeasureForm {
   /** Null until the input gives a result. */
   amounts: MeasuredAmounts | null;
   getDimensionError: (part: MeasurementPart, name: 'length' | 'width') => string | undefined;
-  applyMeasurement: () => Promise<void>;
+  applyMeasurement: (isPackCount: boolean) => Promise<void>;
 }
 
 export function useMeasureForm(
-  lineId: string,
+  draftId: string,
   measurement: Measurement | null,
-  onApply: (measurement: Measurement, quantity: Thousandths) => void,
+  onApply: (measurement: Measurement, quantity: MeasuredQuantity) => void,
 ): MeasureForm {
   const { decimalMark, regionCode } = getDeviceLocale();
   const [showsErrors, setShowsErrors] = useState(false);
@@ -49,7 +49,7 @@ export function useMeasureForm(
       wastePct: formatNumberText(measurement?.wastePct || null, 'percent'),
       packSize: formatNumberText(measurement?.packSize ?? null, 'quantity'),
     },
-    `measure:${lineId}`,
+    `measure:${draftId}`,
   );
   const { kind, system, parts } = form.values;
   const parsedMeasurement = measureFormSchema.safeParse(form.values).data;
@@ -64,7 +64,7 @@ export function useMeasureForm(
     form,
     amounts,
     getDimensionError: (part, name) => (showsErrors ? findDimensionError(part, name) : undefined),
-    async applyMeasurement() {
+    async applyMeasurement(isPackCount) {
       const hasDimensionError = parts.some((part) =>
         getDimensionNames(kind).some((name) => findDimensionError(part, name)),
       );
@@ -73,12 +73,13 @@ export function useMeasureForm(
 
       await form.submitForm(measureFormSchema, async (validMeasurement) => {
         if (!amounts) throw new UserError('Enter a size that is larger than its openings.');
-        if (amounts.quantity < MIN_QUANTITY || amounts.quantity > MAX_QUANTITY) {
+        const quantity = isPackCount ? (amounts.packCount ?? 0) * 1000 : amounts.size;
+        if (quantity < MIN_QUANTITY || quantity > MAX_QUANTITY) {
           throw new UserError(
             'A quantity must be from 0.01 to 99,999. Check the units of your sizes.',
           );
         }
-        onApply(validMeasurement, amounts.quantity);
+        onApply(validMeasurement, { quantity, isPackCount });
       });
     },
   };

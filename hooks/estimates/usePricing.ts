@@ -16,6 +16,7 @@ import {
 } from '@/services/entities/pricingTexts';
 import { formatNumberText } from '@/services/numberText';
 import { selectEstimateContent } from '@/store/estimateSelectors';
+import { selectChildRows } from '@/store/selectors';
 
 import { useEstimateField, type Editor } from './useEditor';
 
@@ -42,6 +43,15 @@ export function savePricingOptions(editor: Editor, patch: Partial<Pricing>): Pro
   return savePricing(editor.store, editor, removePricingTexts(editor, Object.keys(patch)), patch);
 }
 
+/** An amount starts at the current discount. The percentage is kept for switching back. */
+export function switchDiscountKind(editor: Editor, isAmount: boolean): Promise<void> {
+  const state = editor.store.state.getState();
+  const content = selectEstimateContent(state, editor.estimateId);
+  const lines = selectChildRows(state, 'estimateLines', editor.estimateId) ?? [];
+  const discountAmount = isAmount ? calculateTotals(lines, content).discount : null;
+  return savePricingOptions(editor, { discountPct: content.discountPct, discountAmount });
+}
+
 /** Binds a number field that saves on every keystroke. Zero shows as an empty field. */
 export function usePricingField(
   editor: Editor,
@@ -51,7 +61,8 @@ export function usePricingField(
   const reportError = useErrorReporter();
   const storedValue = useEstimateField(editor.estimateId, name);
   const typedText = useStore(liveInput, (input) => input.pricingTexts[name]);
-  const [isFocused, setIsFocused] = useState(false);
+  const [valueAtFocus, setValueAtFocus] = useState<Partial<Pricing> | null>(null);
+  const isFocused = valueAtFocus !== null;
 
   // Once stored and left, the field follows the store again, and with it other devices.
   useEffect(() => {
@@ -65,10 +76,14 @@ export function usePricingField(
     onChange(text) {
       const pricingTexts = { ...liveInput.getState().pricingTexts, [name]: text };
       liveInput.setState({ pricingTexts });
-      savePricing(store, editor, pricingTexts).catch(reportError);
+      // An invalid "825" must not leave the 82 that was stored on the way to it.
+      const isInvalid = name in parsePricingTexts(pricingTexts).invalidTexts;
+      savePricing(store, editor, pricingTexts, isInvalid ? { ...valueAtFocus } : {}).catch(
+        reportError,
+      );
     },
-    onFocus: () => setIsFocused(true),
-    onBlur: () => setIsFocused(false),
+    onFocus: () => setValueAtFocus({ [name]: storedValue }),
+    onBlur: () => setValueAtFocus(null),
     inputRef(input) {
       pricingInputs.set(name, input);
     },

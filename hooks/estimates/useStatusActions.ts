@@ -10,6 +10,7 @@ import {
   type StatusChange,
 } from '@/services/entities/estimateStatus';
 import { setJobStatus } from '@/services/entities/jobStatus';
+import { selectStatusById } from '@/store/estimateSelectors';
 import type { LocalStore } from '@/store/localStore';
 import { selectRow } from '@/store/selectors';
 
@@ -49,10 +50,12 @@ export function useStatusActions({ store, estimateId, jobId }: Editor): StatusAc
       announceStatusChange(store, 'Marked as sent', await markEstimateSent(store, snapshot));
     },
     async markNotSent() {
+      const change = await markEstimateNotSent(store, estimateId);
+      const isStillSent = selectStatusById(store.state.getState(), estimateId) === 'sent';
       announceStatusChange(
         store,
-        'Marked as not sent',
-        await markEstimateNotSent(store, estimateId),
+        isStillSent ? 'Repeat removed. It was also sent earlier.' : 'Marked as not sent',
+        change,
       );
     },
     async markAccepted() {

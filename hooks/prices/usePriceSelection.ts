@@ -22,9 +22,10 @@ interface PriceSelection {
   clearSelection: () => void;
 }
 
-export function usePriceSelection(estimateId: string): PriceSelection {
+/** `destinationId` is the section, or else the estimate, that the lines will be added to. */
+export function usePriceSelection(destinationId: string): PriceSelection {
   const priceItems = useStoreSelector((state) => state.priceItems);
-  const [draft, updateDraft] = useDraft<SelectedItem[]>(`priceSelection:${estimateId}`);
+  const [draft, updateDraft] = useDraft<SelectedItem[]>(`priceSelection:${destinationId}`);
 
   const lines: LineContent[] = [];
   const errorMessages: string[] = [];

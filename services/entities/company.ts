@@ -22,6 +22,8 @@ export async function writeCompany(
   const isFirstSetup = isCompanySetUp(company) && !(previous && isCompanySetUp(previous));
   if (!isFirstSetup) return;
   for (const estimate of await transaction.listRows('estimates')) {
+    const job = await transaction.getRow('jobs', estimate.jobId);
+    if (job?.deleted) continue;
     await transaction.updateRow('estimates', estimate.id, getFirstSetupPatch(estimate, company));
   }
 }

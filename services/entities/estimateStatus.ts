@@ -51,6 +51,13 @@ export function markEstimateNotSent(store: LocalStore, estimateId: string): Prom
   return store.commit(async (transaction) => {
     const previous = await transaction.requireRow('estimates', estimateId);
     const [latestVersion, earlierVersion] = await readSentVersions(transaction, estimateId);
+    const wasRepeatSend = latestVersion && (previous.sentAt ?? 0) > latestVersion.sentAt;
+    if (wasRepeatSend) {
+      // A repeat adds no version, and the version that it repeated did go out.
+      await transaction.updateRow('estimates', estimateId, { sentAt: latestVersion.sentAt });
+      return { previous };
+    }
+
     if (latestVersion) await transaction.deleteRow('sentVersions', latestVersion.id);
     const sentAt = earlierVersion?.sentAt ?? null;
     await transaction.updateRow('estimates', estimateId, {

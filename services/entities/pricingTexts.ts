@@ -46,10 +46,7 @@ export function readInvalidPricingTexts(store: LocalStore, estimateId: string): 
   return readDraft<PricingTexts>(store, getDraftKey(estimateId)) ?? {};
 }
 
-/**
- * Stores the values of the valid `texts`, then `patch`. Invalid texts are kept as a draft:
- * otherwise "101" would reopen as the 10 that was stored on the way to it.
- */
+/** Stores the values of the valid `texts`, then `patch`. Invalid texts are kept as a draft. */
 export function savePricing(
   store: LocalStore,
   target: EstimateTarget,

@@ -48,5 +48,12 @@ export function setToolStatus(
   return store.commit(async (transaction) => {
     if (change.status === 'assigned') await transaction.requireRow('jobs', change.jobId);
     await changeToolStatus(transaction, await transaction.requireRow('tools', toolId), change);
+
+    // `startService` opens a blank record, which is of no use if it was never filled in.
+    for (const record of selectRows(store.state.getState(), 'serviceRecords')) {
+      const isBlank = record.open && record.cost === 0 && !record.description && !record.provider;
+      if (record.toolId === toolId && isBlank)
+        await transaction.deleteRow('serviceRecords', record.id);
+    }
   });
 }

@@ -110,6 +110,14 @@ test("two tabs editing one estimate keep each other's changes", async ({ page, c
   await expect(secondPage.getByTestId('total')).toHaveText('$388.80');
 });
 
+test('a mistyped tax rate does not leave its first digits in the total', async ({ page }) => {
+  await openSeededEstimate(page);
+  await getField(page, 'Tax %').pressSequentially('825');
+  await expect(page.getByText('Enter a number from 0 to 100.')).toBeVisible();
+  await waitUntilStored(page, '"825"');
+  await expect(page.getByTestId('total')).toHaveText('$360.00');
+});
+
 test('an ambiguous quantity offers both readings', async ({ page }) => {
   await openSeededEstimate(page, { lines: [] });
   await pressButtons(page, 'Custom');

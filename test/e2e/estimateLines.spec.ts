@@ -6,7 +6,7 @@ import {
   pressButtons,
   selectOption,
 } from './support/actions';
-import { downloadPdf, openSeededEstimate, typeLines } from './support/estimates';
+import { downloadPdf, openSeededEstimate, typeLines, waitUntilStored } from './support/estimates';
 import { expect, test } from './support/fixtures';
 
 const THREE_LINES = ['Strip', 'Level', 'Tile'].map((description) => ({ description }));
@@ -100,8 +100,10 @@ test('a button moves a line up', async ({ page }) => {
   await openSeededEstimate(page, { lines: THREE_LINES });
   await pressButtons(page, 'Actions for Tile', 'Reorder lines');
   await page.getByTestId('drag-handle').first().waitFor();
-  await pressButtons(page, 'Move Tile up', 'Done');
-  await expectLineOrder(page, ['Strip', 'Tile', 'Level']);
+  await pressButtons(page, 'Move up');
+  await expect(page.getByTestId('reorder-title')).toHaveText(['Strip', 'Tile', 'Level']);
+  await pressButtons(page, 'Move up', 'Done');
+  await expectLineOrder(page, ['Tile', 'Strip', 'Level']);
 });
 
 test('dragging moves a line down', async ({ page }) => {
@@ -133,10 +135,51 @@ test('a measurement writes whole boxes and can be reopened', async ({ page }) =>
     'Pack size (m²)': '1.44',
   });
   await expect(getVisibleText(page, '8.8 m²')).toBeVisible();
-  await pressButtons(page, 'Use quantity');
+  await pressButtons(page, 'Use 7 packs');
   await fillFields(page, { Description: 'Floor tiles', 'Unit price': '30' });
   await pressButtons(page, 'Done', /^Floor tiles.*7 box × \$30\.00/, 'Measure');
   await expect(getField(page, 'Length')).toHaveValue('3,2');
+});
+
+test('measuring in another unit asks for a new price', async ({ page }) => {
+  await openSeededEstimate(page, { lines: [{ unit: 'm²' }] });
+  await pressButtons(page, /^Lay floor tiles/, 'Measure', 'Metres');
+  await fillFields(page, { Length: '3.2', Width: '2.5', 'Pack size (m²)': '1.44' });
+  await pressButtons(page, 'Use 6 packs');
+  await expect(getField(page, 'Unit price')).toHaveValue('');
+  await expect(page.getByText('Enter the price per box.')).toBeVisible();
+});
+
+test('a half-typed measurement survives a reload', async ({ page }) => {
+  await openSeededEstimate(page);
+  await pressButtons(page, 'Custom', 'Measure');
+  await fillFields(page, { Length: '12.25' });
+  await waitUntilStored(page, '"12.25"');
+  await page.reload();
+  await pressButtons(page, 'Measure');
+  await expect(getField(page, 'Length')).toHaveValue('12.25');
+});
+
+test('switching a discount to an amount keeps the total', async ({ page }) => {
+  await openSeededEstimate(page, { estimate: { discountPct: 10_000 } });
+  await pressButtons(page, 'More options');
+  await page.getByRole('switch', { name: 'Discount as an amount' }).click();
+  await expect(getField(page, 'Discount amount')).toHaveValue('36.00');
+});
+
+test('pressing the selected kind of deposit again keeps its value', async ({ page }) => {
+  await openSeededEstimate(page, { estimate: { depositPct: 30_000 } });
+  expect((await downloadPdf(page, 'More options', 'Percent', 'Send')).text).toContain(
+    'Deposit 30%',
+  );
+});
+
+test("a Polish PDF translates the app's own units and keeps the user's", async ({ page }) => {
+  await openSeededEstimate(page, {
+    company: { documentLanguage: 'pl' },
+    lines: [{ unit: 'pcs' }, { unit: 'mb' }],
+  });
+  expect((await downloadPdf(page, 'Send')).text).toMatch(/8 szt\..*8 mb/);
 });
 
 test('tapping the total of a 200-line estimate scrolls to the tax field', async ({ page }) => {
@@ -171,7 +214,7 @@ test('numbering continues from the prefix and number set in Settings', async ({ 
   await openSeededEstimate(page);
   await page.goto('/settings/numbers');
   await fillFields(page, { Prefix: 'Q', 'Next number': '412' });
-  await pressButtons(page, 'Save', /Bathroom renovation/, 'New estimate');
+  await pressButtons(page, 'Save', 'Continue', /Bathroom renovation/, 'New estimate');
   await fillFields(page, { 'Tax %': '20' });
   await expect(page.getByRole('heading', { name: 'Q0412' })).toBeVisible();
 });

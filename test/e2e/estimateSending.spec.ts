@@ -229,7 +229,7 @@ test('document settings, the note and the terms reach the PDF', async ({ page })
 test("the preview copies the customer's e-mail address", async ({ page, context }) => {
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
   await openSeededEstimate(page, { job: { customerEmail: 'ada@example.com' } });
-  await pressButtons(page, 'Preview PDF', 'Copy ada@example.com');
+  await pressButtons(page, 'Preview PDF', "Copy customer's e-mail address");
   await expect
     .poll(() => page.evaluate(() => navigator.clipboard.readText()))
     .toBe('ada@example.com');

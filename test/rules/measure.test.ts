@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { calculateMeasurement } from '@/rules/measure';
 import { parseTypedLength } from '@/rules/typedLength';
-import { listUnits, resolveMeasuredUnit, suggestUnitSystem } from '@/rules/units';
+import { convertMeasuredQuantity, listUnits, suggestUnitSystem } from '@/rules/units';
 
 function buildMeasurement(sizes, overrides = {}) {
   const parts = sizes.map(([length, width = '', subtract = false]) => ({
@@ -14,7 +14,7 @@ function buildMeasurement(sizes, overrides = {}) {
 }
 
 function calculateQuantity(sizes, overrides) {
-  return calculateMeasurement(buildMeasurement(sizes, overrides), '.')?.quantity;
+  return calculateMeasurement(buildMeasurement(sizes, overrides), '.')?.size;
 }
 
 test('3.2 × 2.5 m with 10% waste is 8.8 m²', () => {
@@ -22,7 +22,8 @@ test('3.2 × 2.5 m with 10% waste is 8.8 m²', () => {
 });
 
 test('8.8 m² takes 7 boxes of 1.44 m²', () => {
-  expect(calculateQuantity([['3.2', '2.5']], { wastePct: 10_000, packSize: 1440 })).toBe(7000);
+  const measurement = buildMeasurement([['3.2', '2.5']], { wastePct: 10_000, packSize: 1440 });
+  expect(calculateMeasurement(measurement, '.')).toMatchObject({ packCount: 7, size: 10_080 });
 });
 
 test('openings are subtracted and blank parts are skipped', () => {
@@ -54,6 +55,10 @@ test.each([
   [`12' 0"`, 12_000],
   [`11/16"`, 57],
   ['12.5', 12_500],
+  ['12 1/2', 12_500],
+  [`12 1/2'`, 12_500],
+  ['30½"', 2542],
+  ['12ft. 7in.', 12_583],
 ])('the length %s is %d thousandths of a foot', (text, expected) => {
   expect(calculateQuantity([[text]], { kind: 'length', system: 'imperial' })).toBe(expected);
 });
@@ -72,11 +77,11 @@ test('the pack count is the smallest that covers the area', () => {
     centimetres,
     fc.integer({ min: 10, max: 9000 }),
     (length, width, packSize) => {
-      const { withWaste, quantity } = calculateMeasurement(
+      const { withWaste, packCount } = calculateMeasurement(
         buildMeasurement([[length, width]], { packSize }),
         '.',
       );
-      const surplus = (quantity / 1000) * packSize - withWaste;
+      const surplus = packCount * packSize - withWaste;
       expect(surplus).toBeGreaterThanOrEqual(0);
       expect(surplus).toBeLessThan(packSize);
     },
@@ -92,6 +97,15 @@ test.each([
   expect(units.find((unit) => ['sq ft', 'm²'].includes(unit))).toBe(expected);
 });
 
-test('a measurement keeps a custom unit', () => {
-  expect(resolveMeasuredUnit(buildMeasurement([], { kind: 'length' }), 'mb')).toBe('mb');
+test.each([
+  ['sq yd', false, { qty: 20_000, unit: 'sq yd' }],
+  ['h', false, { qty: 180_000, unit: 'sq ft' }],
+  ['SF', false, { qty: 180_000, unit: 'SF' }],
+  ['pcs', true, { qty: 180_000, unit: 'box' }],
+  ['roll', true, { qty: 180_000, unit: 'roll' }],
+])('a measured 180 on a line in %s (packs: %s)', (currentUnit, isPackCount, expected) => {
+  const measurement = buildMeasurement([], { system: 'imperial' });
+  expect(
+    convertMeasuredQuantity(measurement, { quantity: 180_000, isPackCount }, currentUnit),
+  ).toEqual(expected);
 });

@@ -20,7 +20,8 @@ import { insertRow, openTestStore } from '@/test/support/testStore';
 let store, target, lines;
 
 async function setUpEstimate(options) {
-  store = await openTestStore();
+  let time = Date.now();
+  store = await openTestStore({ getTime: () => (time += 1000) });
   ({ target, lines } = await store.commit((transaction) => seedEstimate(transaction, options)));
 }
 
@@ -149,6 +150,17 @@ describe('a sent estimate', () => {
   test('gets no second version when sent again unchanged', async () => {
     await sendEstimate();
     expect(await readVersions()).toHaveLength(1);
+  });
+
+  test('keeps its version when a repeat send is marked as not sent', async () => {
+    await sendEstimate();
+    await markEstimateNotSent(store, target.estimateId);
+    expect(await readVersions()).toHaveLength(1);
+  });
+
+  test('stays sent when an empty section is added', async () => {
+    await addSection(store, target, { title: 'Extras', includesUnsectionedLines: false });
+    expect(getStatus()).toBe('sent');
   });
 
   test('stays accepted when sent again', async () => {

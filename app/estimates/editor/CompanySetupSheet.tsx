@@ -81,7 +81,7 @@ export function CompanySetupSheet({
           autoCapitalize="words"
           {...form.bindField('name', 'defaultTaxPct')}
         />
-        <FieldRow>
+        <FieldRow minFieldWidth={240}>
           <SelectField
             label="Currency"
             options={CURRENCY_OPTIONS}

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { ButtonBar } from '@/components/buttons/ButtonBar';
 import { TextButton } from '@/components/buttons/TextButton';
+import { PinnedNotice } from '@/components/layout/PinnedNotice';
 import { Banner } from '@/components/ui/Banner';
 import { getDeviceLocale } from '@/device/locale';
 import { useRow } from '@/hooks/core/useRows';
@@ -15,7 +15,6 @@ import {
 } from '@/services/entities/unfinishedLine';
 import { selectIsNumberRepeated, selectStatusById } from '@/store/estimateSelectors';
 import { selectLocalValue } from '@/store/selectors';
-import { contentColumn, space } from '@/styles/tokens';
 
 /** Says, before any edit, what an edit will do to a sent, accepted or rejected estimate. */
 export function SentNotice({ estimateId }: { estimateId: string }): ReactElement | null {
@@ -29,7 +28,6 @@ export function SentNotice({ estimateId }: { estimateId: string }): ReactElement
   return <Banner message={`${summary}. Editing it returns it to draft.`} />;
 }
 
-/** Pinned above the list, so that it shows wherever the edit was made. */
 export function ReturnedToDraftNotice({ estimateId }: { estimateId: string }): ReactElement | null {
   const status = useStoreSelector((state) => selectStatusById(state, estimateId));
   const recordedStatus = useStoreSelector(
@@ -37,12 +35,12 @@ export function ReturnedToDraftNotice({ estimateId }: { estimateId: string }): R
   );
   if (status === recordedStatus) return null;
   return (
-    <View style={styles.pinned}>
+    <PinnedNotice>
       <Banner
         kind="warning"
         message={`Changed since it was ${recordedStatus}, so it is a draft again.`}
       />
-    </View>
+    </PinnedNotice>
   );
 }
 
@@ -81,18 +79,14 @@ export function UnfinishedLineNotice({
   );
   if (!unfinishedLine) return null;
   return (
-    <Banner
-      kind="warning"
-      message="One line is unfinished. What you typed is kept, but is not in the total."
-    >
-      <ButtonBar
-        secondary={{ label: 'Discard', onPress: () => discardUnfinishedLine(store, estimateId) }}
-        primary={{ label: 'Finish line', onPress: () => onFinish(unfinishedLine) }}
-      />
-    </Banner>
+    <PinnedNotice>
+      {' '}
+      <Banner kind="warning" message="An unfinished line is not in the total.">
+        <ButtonBar
+          secondary={{ label: 'Discard', onPress: () => discardUnfinishedLine(store, estimateId) }}
+          primary={{ label: 'Finish line', onPress: () => onFinish(unfinishedLine) }}
+        />
+      </Banner>
+    </PinnedNotice>
   );
 }
-
-const styles = StyleSheet.create({
-  pinned: { ...contentColumn, paddingHorizontal: space.lg, paddingVertical: space.xs },
-});

@@ -50,6 +50,7 @@ export function LineList({
   children,
   listRef,
   reportHeight,
+  scrollToEstimatedIndex,
   onReorder,
   onOpenPriceList,
 }: LineListProps): ReactElement {
@@ -96,7 +97,6 @@ export function LineList({
 
   const footer = (
     <Column gap="md">
-      {!formTarget && <UnfinishedLineNotice editor={editor} onFinish={setFormTarget} />}
       <Column>
         <Inline wrap>
           <AddTile
@@ -120,6 +120,7 @@ export function LineList({
 
   return (
     <>
+      {!formTarget && <UnfinishedLineNotice editor={editor} onFinish={setFormTarget} />}
       <FlatList
         ref={listRef}
         data={outline}
@@ -141,6 +142,7 @@ export function LineList({
         windowSize={5}
         // Clipping detaches off-screen views on Android, which blurs the inputs in the footer.
         removeClippedSubviews={false}
+        onScrollToIndexFailed={scrollToEstimatedIndex}
         keyboardShouldPersistTaps="handled"
         {...focusScrollProps}
         onLayout={(event) => {

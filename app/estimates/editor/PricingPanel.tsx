@@ -8,7 +8,11 @@ import { SwitchRow } from '@/components/form/SwitchRow';
 import { Column } from '@/components/layout/Column';
 import { AppText } from '@/components/ui/AppText';
 import { useEstimateField, type Editor } from '@/hooks/estimates/useEditor';
-import { savePricingOptions, usePricingField } from '@/hooks/estimates/usePricing';
+import {
+  savePricingOptions,
+  switchDiscountKind,
+  usePricingField,
+} from '@/hooks/estimates/usePricing';
 import { updateEstimate } from '@/services/entities/estimate';
 import { PRICING_FIELD_KINDS, type PricingFieldName } from '@/services/entities/pricingTexts';
 
@@ -64,9 +68,7 @@ export const PricingPanel = memo(function PricingPanel({
         <SwitchRow
           label="Discount as an amount"
           value={hasDiscountAmount}
-          onChange={(isAmount) =>
-            savePricingOptions(editor, { discountPct: 0, discountAmount: isAmount ? 0 : null })
-          }
+          onChange={(isAmount) => switchDiscountKind(editor, isAmount)}
         />
         <SwitchRow
           label="Tax materials only"

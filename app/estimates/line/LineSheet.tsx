@@ -27,7 +27,7 @@ interface LineSheetProps extends LineFormOptions {
 }
 
 export function LineSheet({ sections, ...formOptions }: LineSheetProps): ReactElement {
-  const { editor, formTarget, storedLine } = formOptions;
+  const { editor, storedLine } = formOptions;
   const { form, actions, isMeasuring } = useLineForm(formOptions);
   const { values } = form;
   const currency = useEstimateField(editor.estimateId, 'currency');
@@ -107,7 +107,7 @@ export function LineSheet({ sections, ...formOptions }: LineSheetProps): ReactEl
       </BottomSheet>
       {isMeasuring && (
         <MeasureSheet
-          lineId={formTarget.lineId}
+          draftId={storedLine?.id ?? editor.estimateId}
           measurement={values.measurement}
           onApply={actions.applyMeasurement}
           onClose={() => actions.setIsMeasuring(false)}

@@ -13,10 +13,10 @@ import { ScrollArea } from '@/components/layout/ScrollArea';
 import { AppText } from '@/components/ui/AppText';
 import { getDeviceLocale } from '@/device/locale';
 import { BLANK_PART, useMeasureForm } from '@/hooks/estimates/useMeasureForm';
-import type { Thousandths } from '@/models/fields';
 import { MAX_MEASUREMENT_PARTS, type Measurement } from '@/models/measurement';
 import type { MeasurementPart } from '@/rules/measure';
-import { MEASURED_UNITS } from '@/rules/units';
+import { MEASURED_UNITS, type MeasuredQuantity } from '@/rules/units';
+import { formatCount } from '@/utils/formatCount';
 
 import { MeasurePartRow } from './MeasurePartRow';
 
@@ -30,27 +30,26 @@ const SYSTEM_OPTIONS = [
 ] as const;
 
 interface MeasureSheetProps {
-  lineId: string;
+  draftId: string;
   measurement: Measurement | null;
-  onApply: (measurement: Measurement, quantity: Thousandths) => void;
+  onApply: (measurement: Measurement, quantity: MeasuredQuantity) => void;
   onClose: () => void;
 }
 
 export function MeasureSheet({
-  lineId,
+  draftId,
   measurement,
   onApply,
   onClose,
 }: MeasureSheetProps): ReactElement {
   const { form, amounts, getDimensionError, applyMeasurement } = useMeasureForm(
-    lineId,
+    draftId,
     measurement,
     onApply,
   );
-  const { kind, system, parts, packSize } = form.values;
+  const { kind, system, parts } = form.values;
   const { formatQuantity } = getDeviceLocale();
   const unit = MEASURED_UNITS[system][kind];
-  const hasPacks = packSize.trim() !== '';
 
   function replacePart(index: number, ...replacements: MeasurementPart[]): void {
     form.setValues({
@@ -79,23 +78,31 @@ export function MeasureSheet({
             />
           )}
           <ValueRow
-            emphasis={hasPacks ? 'minor' : 'total'}
+            emphasis="total"
             label="Needed"
             value={`${formatQuantity(amounts.withWaste)} ${unit}`}
           />
-          {hasPacks && (
-            <ValueRow
-              emphasis="total"
-              label="Whole packs"
-              value={formatQuantity(amounts.quantity)}
-            />
-          )}
         </Column>
       )}
-      <ButtonBar
-        secondary={{ label: 'Cancel', onPress: cancelMeasuring }}
-        primary={{ label: 'Use quantity', onPress: applyMeasurement }}
-      />
+      {amounts?.packCount ? (
+        // Only the user knows whether their price is for a pack or for its contents.
+        <ButtonBar
+          secondary={{
+            label: `Use ${formatQuantity(amounts.size)} ${unit}`,
+            variant: 'tinted',
+            onPress: () => applyMeasurement(false),
+          }}
+          primary={{
+            label: `Use ${formatCount(amounts.packCount, 'pack')}`,
+            onPress: () => applyMeasurement(true),
+          }}
+        />
+      ) : (
+        <ButtonBar
+          secondary={{ label: 'Cancel', onPress: cancelMeasuring }}
+          primary={{ label: 'Use quantity', onPress: () => applyMeasurement(false) }}
+        />
+      )}
     </>
   );
 
@@ -140,7 +147,6 @@ export function MeasureSheet({
               label={`Pack size (${unit})`}
               kind="quantity"
               placeholder="No packs"
-              onSubmit={applyMeasurement}
               {...form.bindField('packSize')}
             />
           </FieldRow>

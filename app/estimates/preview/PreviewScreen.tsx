@@ -49,7 +49,7 @@ export function PreviewScreen({ navigation, route }: ScreenProps<'EstimatePrevie
             {email ? (
               <TextButton
                 icon="content-copy"
-                label={`Copy ${email}`}
+                label="Copy customer's e-mail address"
                 onPress={() => copyEmail(email)}
               />
             ) : null}

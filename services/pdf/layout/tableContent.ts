@@ -4,6 +4,7 @@ import { calculateLineTotal } from '@/rules/money';
 import { calculateSubtotal, resolveLineTaxPct } from '@/rules/totals';
 
 import { removeLineBreaks } from '../text/wrap';
+import { translateUnit } from '../unitNames';
 import type { LayoutContext } from './context';
 
 export type FigureName = 'quantity' | 'unitPrice' | 'taxRate' | 'amount';
@@ -29,12 +30,11 @@ export interface TableContent {
 }
 
 function selectFigureNames({ document }: LayoutContext): FigureName[] {
+  if (document.hideLinePrices) return ['quantity'];
   const lines = document.groups.flatMap((group) => group.lines);
   const rates = new Set(lines.map((line) => resolveLineTaxPct(line, document.pricing)));
   const taxRate: FigureName[] = rates.size > 1 ? ['taxRate'] : [];
-  return document.hideLinePrices
-    ? ['quantity', ...taxRate]
-    : ['quantity', 'unitPrice', ...taxRate, 'amount'];
+  return ['quantity', 'unitPrice', ...taxRate, 'amount'];
 }
 
 function createRow(
@@ -42,10 +42,11 @@ function createRow(
   line: LineContent,
   lineNumber: number,
 ): TableRow {
+  const unit = translateUnit(line.unit, document.settings.documentLanguage);
   const cells = {
     lineNumber: String(lineNumber),
     description: line.description,
-    quantity: `${locale.formatQuantity(line.qty)} ${line.unit}`.trimEnd(),
+    quantity: `${locale.formatQuantity(line.qty)} ${unit}`.trimEnd(),
     unitPrice: locale.formatMoney(line.unitPrice),
     taxRate: locale.formatPercent(resolveLineTaxPct(line, document.pricing)),
     amount: locale.formatMoney(calculateLineTotal(line)),

@@ -1,4 +1,5 @@
 import type { Cents, Thousandths } from '@/models/fields';
+import { resolveLineTaxPct } from '@/rules/totals';
 
 import type { Column } from '../text/typesetter';
 import { createPanel, padBlock, stackBlocks, type Block } from './blocks';
@@ -24,7 +25,7 @@ function appendPercent(
   return percent === null ? label : `${label} ${locale.formatPercent(percent)}`;
 }
 
-// A subtotal by type, like a taxable amount, can equal one line's price. Both are hidden with prices.
+// A subtotal by type can equal one line's price, so it is hidden with the prices.
 function listSubtotalFigures({ document, totals, locale }: LayoutContext): Figure[] {
   const { lineTypes, subtotal } = locale.wording;
   const figures: Figure[] = [];
@@ -40,11 +41,20 @@ function listSubtotalFigures({ document, totals, locale }: LayoutContext): Figur
   return figures;
 }
 
+/** With hidden prices, the taxable amount of a rate that has one line would be that line's price. */
+function canShowTaxBase({ document, totals }: LayoutContext, taxPct: Thousandths): boolean {
+  if (totals.taxGroups.length === 1) return false;
+  const linesAtRate = document.groups
+    .flatMap((group) => group.lines)
+    .filter((line) => !line.optional && line.unitPrice > 0)
+    .filter((line) => resolveLineTaxPct(line, document.pricing) === taxPct);
+  return !document.hideLinePrices || linesAtRate.length > 1;
+}
+
 function listAdjustmentFigures(context: LayoutContext): Figure[] {
   const { document, totals, locale } = context;
   const { discountAmount, discountPct } = document.pricing;
   const discountPercent = discountAmount === null ? discountPct : null;
-  const showsTaxBase = totals.taxGroups.length > 1 && !document.hideLinePrices;
   return [
     {
       label: appendPercent(context, locale.wording.discount, discountPercent),
@@ -53,7 +63,7 @@ function listAdjustmentFigures(context: LayoutContext): Figure[] {
     ...totals.taxGroups.map(({ taxPct, taxableAmount, tax }) => {
       const label = appendPercent(context, locale.taxLabel, taxPct);
       const base = `${locale.wording.taxBasePreposition} ${locale.formatMoney(taxableAmount)}`;
-      return { label: showsTaxBase ? `${label} ${base}` : label, amount: tax };
+      return { label: canShowTaxBase(context, taxPct) ? `${label} ${base}` : label, amount: tax };
     }),
   ];
 }
