@@ -40,10 +40,19 @@ export function Touchable({
     if (!event || acceptTap(id, event.nativeEvent)) runAction();
   }
 
+  // react-native-web presses only buttons on Space, not switches, checkboxes or radios.
+  function handleKeyDown(event: KeyboardEvent): void {
+    if (event.key !== ' ') return;
+    event.preventDefault();
+    if (!event.repeat) runAction();
+  }
+  const needsSpaceHandler = Platform.OS === 'web' && 'aria-checked' in pressableProps;
+
   return (
     <Pressable
       role="button"
       {...{ [SELECTED_PROP]: isSelected }}
+      {...(needsSpaceHandler && { onKeyDown: handleKeyDown })}
       {...pressableProps}
       onPress={handlePress}
       style={({ pressed }) => [

@@ -37,7 +37,9 @@ export function ItemCard({
           <AppText variant="cardTitle" numberOfLines={2} style={styles.title}>
             {title}
           </AppText>
-          {accessory}
+          <Inline gap="xs" wrap>
+            {accessory}
+          </Inline>
         </Inline>
         {children}
       </Column>

@@ -26,15 +26,12 @@ export function MenuRow({
   onPress,
 }: MenuRowProps): ReactElement {
   return (
-    <Touchable
-      aria-label={label}
-      accessibilityHint={detail}
-      onPress={onPress}
-      style={useStyles().row}
-    >
+    <Touchable onPress={onPress} style={useStyles().row}>
       <Icon name={icon} tone={destructive ? 'danger' : 'accent'} />
       <Column fill>
-        <AppText tone={destructive ? 'danger' : 'text'}>{label}</AppText>
+        <AppText tone={destructive ? 'danger' : 'text'} testID="menu-row-label">
+          {label}
+        </AppText>
         {detail !== undefined && (
           <AppText variant="detail" tone="muted" numberOfLines={2}>
             {detail}

@@ -1,28 +1,41 @@
-import { useLayoutEffect, type ReactElement } from 'react';
+import { useEffect, useId, useLayoutEffect, useState, type ReactElement } from 'react';
 import { createPortal } from 'react-dom';
 import { Modal, StyleSheet, View } from 'react-native';
 import { createStore, useStore } from 'zustand';
 
 import type { OverlayHostProps, OverlayProps } from './overlayProps';
 
-const overlayCountState = createStore(() => 0);
+/** The ids of the open overlays, bottom to top. */
+const overlayState = createStore<readonly string[]>(() => []);
 
 /** react-native-web's Modal provides the dialog role, the focus trap and the Escape key. */
 export function Overlay({ label, onRequestClose, children }: OverlayProps): ReactElement {
+  const id = useId();
+  const isCovered = useStore(overlayState, (ids) => ids.slice(0, -1).includes(id));
   useLayoutEffect(() => {
-    overlayCountState.setState((count) => count + 1);
-    return () => overlayCountState.setState((count) => count - 1);
-  }, []);
+    overlayState.setState((ids) => [...ids, id], true);
+    return () => overlayState.setState((ids) => ids.filter((otherId) => otherId !== id), true);
+  }, [id]);
+
+  // Modal records the focus too late to restore it when a field of the overlay has autoFocus.
+  const [opener] = useState(() => document.activeElement);
+  useEffect(() => {
+    return () => {
+      if (opener instanceof HTMLButtonElement && document.activeElement === document.body) {
+        opener.focus({ preventScroll: true });
+      }
+    };
+  }, [opener]);
 
   return (
-    <Modal transparent aria-label={label} onRequestClose={onRequestClose}>
+    <Modal transparent aria-label={label} aria-hidden={isCovered} onRequestClose={onRequestClose}>
       {children}
     </Modal>
   );
 }
 
 export function OverlayHost({ topLayer, children }: OverlayHostProps): ReactElement {
-  const hasOverlay = useStore(overlayCountState, (count) => count > 0);
+  const hasOverlay = useStore(overlayState, (ids) => ids.length > 0);
   return (
     <View style={styles.fill} aria-hidden={hasOverlay}>
       {children}

@@ -40,7 +40,7 @@ export function AppText({
 
 const useStyles = createStylesHook((palette) => ({
   ...typography,
-  base: { maxWidth: '100%' },
+  base: { minWidth: 0, maxWidth: '100%' },
   text: { color: palette.text },
   muted: { color: palette.muted },
   accent: { color: palette.accent },
@@ -48,5 +48,5 @@ const useStyles = createStylesHook((palette) => ({
   onFill: { color: palette.onFill },
   center: { textAlign: 'center' },
   right: { textAlign: 'right' },
-  fill: { flex: 1, minWidth: 0 },
+  fill: { flex: 1 },
 }));

@@ -19,6 +19,11 @@ export function showToast(message: string, action?: ToastAction): void {
   });
 }
 
+/** For whatever opens under a toast, whose Undo would otherwise cover its buttons. */
+export function hideToast(): void {
+  Toast.hide();
+}
+
 /** For a write made while typing, where a dialog would interrupt every keystroke. */
 export function showErrorToast(error: unknown): void {
   showToast(describeError(error));

@@ -90,6 +90,15 @@ test('Undo restores a deleted line in its position', async ({ page }) => {
   await expectLineOrder(page, ['Strip', 'Level', 'Tile']);
 });
 
+test('an Undo toast does not cover the next menu', async ({ page }) => {
+  await openSeededEstimate(page, { lines: THREE_LINES });
+  await pressButtons(page, 'Actions for Level', 'Delete line');
+  await getButton(page, 'Undo').waitFor();
+  await pressButtons(page, 'Estimate actions');
+  // Shorter than the toast's own visibility time.
+  await expect(getButton(page, 'Undo')).toBeHidden({ timeout: 4000 });
+});
+
 test('a duplicate appears under its line', async ({ page }) => {
   await openSeededEstimate(page, { lines: THREE_LINES });
   await pressButtons(page, 'Actions for Strip', 'Duplicate line');

@@ -1,7 +1,11 @@
 // Role queries skip covered screens and whatever is behind an open sheet.
 
+/** A menu row also matches by its label alone, although its name includes its detail text. */
 export function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
+  const button = page.getByRole('button', { name, exact: true });
+  if (name instanceof RegExp) return button;
+  const menuRowLabel = page.getByTestId('menu-row-label').getByText(name, { exact: true });
+  return button.or(page.getByRole('button').filter({ has: menuRowLabel }));
 }
 
 export function getField(page, name) {
