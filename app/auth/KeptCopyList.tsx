@@ -17,11 +17,7 @@ export function KeptCopyList(): ReactElement[] {
   const { copies, openCopy, removeCopy } = useKeptCopies();
   return copies.map((copy) => (
     <View key={copy.id} style={[cardStyles.card, styles.row]}>
-      <Touchable
-        aria-label={`Open the copy of ${copy.email}`}
-        onPress={() => openCopy(copy)}
-        style={styles.openButton}
-      >
+      <Touchable onPress={() => openCopy(copy)} style={styles.openButton}>
         <Inline gap="md">
           <Icon name="account-circle" />
           <Column fill>
@@ -29,7 +25,7 @@ export function KeptCopyList(): ReactElement[] {
               {copy.email}
             </AppText>
             <AppText variant="detail" tone="muted">
-              Copy kept {getDeviceLocale().formatDateTime(copy.keptAt)}
+              Open the copy from {getDeviceLocale().formatDateTime(copy.keptAt)}
             </AppText>
           </Column>
         </Inline>

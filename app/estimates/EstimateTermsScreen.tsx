@@ -51,7 +51,13 @@ export function EstimateTermsScreen({
       }
       onClose={navigation.goBack}
     >
-      <TextField label="Note to the customer" multiline autoFocus {...form.bindField('note')} />
+      <TextField
+        label="Note to the customer"
+        placeholder="Optional"
+        multiline
+        autoFocus
+        {...form.bindField('note')}
+      />
       <FieldRow minFieldWidth={160}>
         <DayField
           label="Issue date"

@@ -58,7 +58,7 @@ export function EstimatesScreen({ navigation }: TabScreenProps<'Estimates'>): Re
               title="No estimates yet"
               message="Price a job line by line, then send it as a PDF."
             >
-              <AppButton label="New estimate" onPress={() => setIsPickingJob(true)} />
+              <AppButton label="New estimate" icon="add" onPress={() => setIsPickingJob(true)} />
             </EmptyState>
           ) : (
             <EmptyState

@@ -54,7 +54,7 @@ export function JobDetail({ job, onOpenJob, onBack }: JobDetailProps): ReactElem
             label="Edit job"
             onPress={() => navigation.navigate('JobForm', { jobId: job.id })}
           />
-          <IconButton icon="more-vert" label="Job menu" onPress={showJobMenu} />
+          <IconButton icon="more-vert" tone="text" label="Job menu" onPress={showJobMenu} />
         </>
       }
     >

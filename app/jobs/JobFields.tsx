@@ -64,6 +64,7 @@ export function JobFields({ form, editedJob }: JobFieldsProps): ReactElement {
       <MoreOptions isInUse={values.billingAddress !== '' || values.customerTaxId !== ''}>
         <TextField
           label="Billing address"
+          placeholder="Optional"
           hint="For a landlord or firm that is not at the site."
           multiline
           autoCapitalize="words"
@@ -72,6 +73,7 @@ export function JobFields({ form, editedJob }: JobFieldsProps): ReactElement {
         />
         <TextField
           label="Customer tax ID"
+          placeholder="Optional"
           autoCapitalize="characters"
           autoCorrect={false}
           {...bindField('customerTaxId')}

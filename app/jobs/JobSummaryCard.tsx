@@ -44,7 +44,10 @@ export function JobSummaryCard({
             {job.title}
           </AppText>
           {valueText !== '' && (
-            <AppText variant={valueText.length > MAX_LARGE_VALUE_LENGTH ? 'section' : 'amount'}>
+            <AppText
+              variant={valueText.length > MAX_LARGE_VALUE_LENGTH ? 'section' : 'amount'}
+              maxFontSizeMultiplier={1.3}
+            >
               {valueText}
             </AppText>
           )}

@@ -50,8 +50,8 @@ export function PriceItemFormScreen({
 
   async function confirmDeletion({ id, name }: PriceItem): Promise<void> {
     const isConfirmed = await dialog.askConfirmation({
-      title: `Delete "${name}"?`,
-      message: 'Estimates that already use it stay as they are.',
+      title: 'Delete this price item?',
+      message: `Estimates that already use “${name}” stay as they are.`,
       confirmLabel: 'Delete',
       destructive: true,
     });

@@ -57,7 +57,7 @@ export function PriceListScreen({ navigation }: ScreenProps<'PriceList'>): React
         )}
         empty={
           <NoPrices query={query}>
-            <AppButton label="New price item" onPress={openNewItem} />
+            <AppButton label="New price item" icon="add" onPress={openNewItem} />
           </NoPrices>
         }
       />

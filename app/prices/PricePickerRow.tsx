@@ -49,7 +49,7 @@ export function PricePickerRow({
           tone={isSelected ? 'accent' : 'muted'}
         />
         <Column fill>
-          <AppText>{item.name}</AppText>
+          <AppText numberOfLines={3}>{item.name}</AppText>
           <AppText variant="detail" tone="muted" numberOfLines={1}>
             {formatUnitPrice(item.defaultPrice, item.unit, currency)} ·{' '}
             {LINE_TYPE_LABELS[item.type]}

@@ -36,6 +36,7 @@ export function PricePickerSheet({
   const selection = usePriceSelection(sectionId ?? editor.estimateId);
   const currency = useEstimateField(editor.estimateId, 'currency');
   const { selectedCount, lines } = selection;
+  const hasItems = items.length > 0 || query !== '';
 
   function clearAndClose(): void {
     selection.clearSelection();
@@ -78,7 +79,11 @@ export function PricePickerSheet({
     >
       <CardList
         items={items}
-        header={<SearchField label="Search prices" value={query} onChange={setQuery} />}
+        header={
+          hasItems ? (
+            <SearchField label="Search prices" value={query} onChange={setQuery} />
+          ) : undefined
+        }
         renderItem={(item) => (
           <PricePickerRow
             item={item}

@@ -50,12 +50,14 @@ export function CompanyProfileScreen({ navigation }: ScreenProps<'CompanyProfile
       <LogoField {...form.bindField('logoId')} />
       <TextField
         label="Phone"
+        placeholder="Optional"
         inputMode="tel"
         autoComplete="tel"
         {...form.bindField('phone', 'email')}
       />
       <TextField
         label="E-mail"
+        placeholder="Optional"
         inputMode="email"
         autoComplete="email"
         autoCapitalize="none"
@@ -64,11 +66,18 @@ export function CompanyProfileScreen({ navigation }: ScreenProps<'CompanyProfile
       />
       <TextField
         label="Tax ID"
+        placeholder="Optional"
         autoCapitalize="characters"
         autoCorrect={false}
         {...form.bindField('taxId', 'address')}
       />
-      <TextField label="Address" multiline autoCapitalize="words" {...form.bindField('address')} />
+      <TextField
+        label="Address"
+        placeholder="Optional"
+        multiline
+        autoCapitalize="words"
+        {...form.bindField('address')}
+      />
       <FieldRow minFieldWidth={240}>
         <SelectField label="Currency" options={CURRENCY_OPTIONS} {...form.bindField('currency')} />
         <NumberField

@@ -44,6 +44,7 @@ function ServiceRecordForm({ tool, record, onClose }: ServiceRecordFormProps): R
         record && (
           <IconButton
             icon="delete-outline"
+            tone="danger"
             label="Delete service record"
             onPress={() => confirmAndDeleteRecord(record.id)}
           />
@@ -66,6 +67,7 @@ function ServiceRecordForm({ tool, record, onClose }: ServiceRecordFormProps): R
         <SegmentedControl label="Kind" options={KIND_OPTIONS} {...form.bindField('kind')} />
         <TextField
           label="Description"
+          placeholder="Optional"
           multiline
           autoFocus={!record?.description}
           {...form.bindField('description', 'cost')}
@@ -81,6 +83,7 @@ function ServiceRecordForm({ tool, record, onClose }: ServiceRecordFormProps): R
         </FieldRow>
         <TextField
           label="Provider"
+          placeholder="Optional"
           autoCapitalize="words"
           onSubmit={saveRecord}
           {...form.bindField('provider')}

@@ -30,6 +30,7 @@ export function ToolDetailScreen({ route, navigation }: ScreenProps<'ToolDetail'
       />
       <IconButton
         icon="delete-outline"
+        tone="danger"
         label="Delete tool"
         onPress={() => confirmAndDeleteTool(tool, navigation.goBack)}
       />

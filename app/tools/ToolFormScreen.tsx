@@ -43,6 +43,7 @@ function ToolForm({ tool, navigation }: ToolFormProps): ReactElement {
         <TextField label="Name" autoFocus {...form.bindField('name', 'serial')} />
         <TextField
           label="Serial number"
+          placeholder="Optional"
           autoCapitalize="characters"
           autoCorrect={false}
           {...form.bindField('serial', 'purchasePrice')}
@@ -50,6 +51,7 @@ function ToolForm({ tool, navigation }: ToolFormProps): ReactElement {
         <DayField label="Purchase date" {...form.bindField('purchaseDate')} />
         <NumberField
           label="Purchase price"
+          placeholder="Optional"
           kind="price"
           onSubmit={saveAndLeave}
           {...form.bindField('purchasePrice')}

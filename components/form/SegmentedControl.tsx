@@ -16,6 +16,8 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: ChoiceFieldProps<Value>): ReactElement {
   const styles = useStyles();
+  // Equal widths, but a label that is wider than its share wraps to a row of its own.
+  const minWidth = `${99 / options.length}%` as const;
   return (
     <View role="group" aria-label={label} style={styles.track}>
       {options.map((option) => {
@@ -25,7 +27,7 @@ export function SegmentedControl<Value extends string>({
             key={option.value}
             isSelected={isSelected}
             onPress={() => (isSelected ? undefined : onChange(option.value))}
-            style={[styles.segment, isSelected && styles.selectedSegment]}
+            style={[styles.segment, { minWidth }, isSelected && styles.selectedSegment]}
           >
             <AppText
               variant={isSelected ? 'strong' : 'body'}
@@ -44,11 +46,12 @@ export function SegmentedControl<Value extends string>({
 const useStyles = createStylesHook((palette) => ({
   track: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     borderRadius: radius.control,
     backgroundColor: palette.pills.grey.fill,
   },
   segment: {
-    flex: 1,
+    flexGrow: 1,
     justifyContent: 'center',
     padding: space.xs,
     borderRadius: radius.control,

@@ -26,8 +26,8 @@ export function useDeleteAccountForm(): DeleteAccountForm {
     const isConfirmed = await dialog.askConfirmation({
       title: 'Delete your account?',
       message: keepWork
-        ? 'Your work will be on this device only, with no backup. This cannot be undone.'
-        : 'All your jobs, estimates, tools and photos are deleted with it. This cannot be undone.',
+        ? "Your work will be on this device only, with no backup. This can't be undone."
+        : "All your jobs, estimates, tools and photos are deleted with it. This can't be undone.",
       confirmLabel: 'Delete',
       destructive: true,
     });

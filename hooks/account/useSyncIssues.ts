@@ -51,7 +51,7 @@ export function useRefusedRow(refused: RefusedRow): RefusedRowControls {
   const description = describeRefusedRow(store.state.getState(), refused);
 
   async function discardChange(): Promise<void> {
-    const effect = refused.serverRow ? 'goes back to its backed-up version' : 'is deleted';
+    const effect = refused.serverRow ? 'will go back to its backed-up version' : 'will be deleted';
     const isConfirmed = await dialog.askConfirmation({
       title: 'Discard this change?',
       message: `${description.title} ${effect}.`,

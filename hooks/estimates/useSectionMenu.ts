@@ -26,7 +26,8 @@ export function useSectionMenu(
         );
         const lineAction = lines?.some((line) => line.sectionId === section.id)
           ? await dialog.askChoice({
-              title: `Delete "${section.title}"?`,
+              title: 'Delete this section?',
+              message: `“${section.title}” still has lines.`,
               choices: [
                 { value: 'keep', label: 'Keep its lines' },
                 { value: 'delete', label: 'Delete its lines too', variant: 'danger' },

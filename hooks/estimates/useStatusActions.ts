@@ -37,7 +37,7 @@ export function useStatusActions({ store, estimateId, jobId }: Editor): StatusAc
     if (job?.stage !== 'quotation' && !job?.notWon) return;
     const shouldPlan = await dialog.askConfirmation({
       title: 'Move the job to Planned?',
-      message: `The estimate for "${job.title}" is accepted.`,
+      message: `The estimate for “${job.title}” is accepted.`,
       confirmLabel: 'Move to Planned',
       cancelLabel: 'Not now',
     });

@@ -77,7 +77,7 @@ test('a kept copy stays usable, and syncs when its account returns', async ({
   await createJob(page, 'Porch');
   await pressInSettings(page, 'Sign out');
   await expect(page.getByRole('dialog')).toContainText('Not backed up yet: 1 job.');
-  await pressButtons(page, 'Keep a copy', `Open the copy of ${account.email}`);
+  await pressButtons(page, 'Keep a copy', /Open the copy/);
   await context.setOffline(false);
   await createJob(page, 'Shower');
   expect(await listServerJobTitles(account)).toEqual(['Kitchen']);
@@ -92,7 +92,7 @@ test('a kept copy never mixes into another account, and can be removed', async (
   server,
 }) => {
   const otherAccount = await createAccount(server, createEstimateSeed('Garage'));
-  await pressInSettings(page, 'Sign out', 'Keep a copy', `Open the copy of ${account.email}`);
+  await pressInSettings(page, 'Sign out', 'Keep a copy', /Open the copy/);
   await createJob(page, 'Porch');
   await pressButtons(page, 'Sync is paused until you sign in');
   await submitSignIn(page, otherAccount.email);

@@ -158,7 +158,7 @@ test('signing out keeps a copy that opens from Welcome', async () => {
   await openTab('Settings');
   await pressButtons('Sign out', 'Keep a copy');
   await restartApp(services);
-  await pressButtons(`Open the copy of ${account.email}`);
+  await pressButtons(/Open the copy/);
   expect(await screen.findByText('Kitchen')).toBeOnTheScreen();
   expect(keychain.size).toBe(0);
 });

@@ -23,7 +23,7 @@ export const SectionRow = memo(function SectionRow({
   return (
     <View style={styles.row}>
       <Column fill>
-        <AppText variant="cardTitle" role="heading">
+        <AppText variant="cardTitle" role="heading" numberOfLines={2}>
           {section.title}
         </AppText>
         <AppText variant="label" tone="accent" testID="section-subtotal">

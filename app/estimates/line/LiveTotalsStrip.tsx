@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Inline } from '@/components/layout/Inline';
 import { AppText } from '@/components/ui/AppText';
@@ -23,22 +23,19 @@ export const LiveTotalsStrip = memo(function LiveTotalsStrip({
   const totals = useLiveTotals(editor);
   const currency = useEstimateField(editor.estimateId, 'currency');
   return (
-    <Inline wrap justify="space-between">
+    <Inline wrap>
       {FIGURE_LABELS.map(([figure, label]) => {
         const isTotal = figure === 'total';
+        const align = isTotal ? 'right' : undefined;
         return (
-          <View key={figure} accessible>
-            <AppText
-              variant="pill"
-              tone="muted"
-              align={isTotal ? 'right' : undefined}
-              maxFontSizeMultiplier={1.3}
-            >
+          <View key={figure} accessible style={styles.figure}>
+            <AppText variant="pill" tone="muted" align={align} maxFontSizeMultiplier={1.3}>
               {label}
             </AppText>
             <AppText
               variant={isTotal ? 'strong' : 'detail'}
               tone={isTotal ? 'accent' : 'text'}
+              align={align}
               maxFontSizeMultiplier={1.3}
               testID={`line-form-${figure}`}
             >
@@ -50,3 +47,5 @@ export const LiveTotalsStrip = memo(function LiveTotalsStrip({
     </Inline>
   );
 });
+
+const styles = StyleSheet.create({ figure: { flexGrow: 1 } });
