@@ -1,4 +1,4 @@
-import { getChromiumLaunchOptions } from '@/test/support/chromium';
+import { getCameraLaunchOptions } from '@/test/support/chromium';
 import { buildJob } from '@/test/support/factories';
 import { createJpeg, createSidewaysJpeg, UPRIGHT_PHOTO } from '@/test/support/images';
 
@@ -7,9 +7,7 @@ import { expect, test } from './support/fixtures';
 import { describeShownImage, pickFile } from './support/photos';
 import { startWithData } from './support/seed';
 
-const CAMERA_ARGS = ['--use-fake-device-for-media-stream', '--deny-permission-prompts'];
-const launchOptions = getChromiumLaunchOptions();
-test.use({ launchOptions: { ...launchOptions, args: [...launchOptions.args, ...CAMERA_ARGS] } });
+test.use({ launchOptions: getCameraLaunchOptions() });
 
 const LIBRARY_BUTTONS = ['Add before photo', 'Choose from library'];
 

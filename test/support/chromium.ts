@@ -14,3 +14,10 @@ function findChromium() {
 export function getChromiumLaunchOptions() {
   return { executablePath: findChromium(), args: ['--disable-quic'] };
 }
+
+/** Adds a synthetic camera, to which access is denied until a test grants it. */
+export function getCameraLaunchOptions() {
+  const options = getChromiumLaunchOptions();
+  const cameraArgs = ['--use-fake-device-for-media-stream', '--deny-permission-prompts'];
+  return { ...options, args: [...options.args, ...cameraArgs] };
+}
