@@ -29,7 +29,9 @@ module.exports = {
     {
       displayName: 'node',
       testEnvironment: 'node',
-      testMatch: ['<rootDir>/test/{cases,config,rules,store,services,server,sync}/**/*.test.ts'],
+      testMatch: [
+        '<rootDir>/test/{cases,config,rules,store,storage,services,server,sync}/**/*.test.ts',
+      ],
       moduleNameMapper,
     },
     createPhoneProject('ios'),

@@ -1,5 +1,5 @@
 // The parts of expo-file-system that the app uses, in memory, with the native module's errors.
-const files = new Map();
+export const files = new Map();
 const directories = new Set();
 
 function joinUri(parts) {

@@ -15,6 +15,15 @@ export function resetDatabases() {
   writeError = null;
 }
 
+export function exportDatabaseFile(name) {
+  return databases.get(name).export();
+}
+
+export async function importDatabaseFile(name, bytes) {
+  engine ??= await initSqlJs();
+  databases.set(name, new engine.Database(bytes));
+}
+
 export async function openDatabaseAsync(name) {
   engine ??= await initSqlJs();
   if (!databases.has(name)) databases.set(name, new engine.Database());
