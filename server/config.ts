@@ -35,7 +35,10 @@ export class ConfigError extends Error {
 
 function createIntegerSetting(minimum: number, maximum: number): z.ZodMiniType<number> {
   const error = `must be an integer from ${minimum} to ${maximum}`;
-  return z.pipe(z.transform(Number), z.int(error).check(z.gte(minimum), z.lte(maximum)));
+  return z.pipe(
+    z.transform(Number),
+    z.int(error).check(z.gte(minimum, error), z.lte(maximum, error)),
+  );
 }
 
 function createListSetting(itemSchema: z.ZodMiniType<string, string>): z.ZodMiniType<string[]> {
@@ -57,7 +60,9 @@ const DATABASE_URL_ERROR = 'must be a URL such as postgresql://user:password@hos
 
 const environmentSchema = z
   .object({
-    DATABASE_URL: z.string(DATABASE_URL_ERROR).check(z.regex(/^postgres(ql)?:\/\//)),
+    DATABASE_URL: z
+      .string(DATABASE_URL_ERROR)
+      .check(z.regex(/^postgres(ql)?:\/\//, DATABASE_URL_ERROR)),
     PORT: z._default(createIntegerSetting(0, 65_535), 3000),
     MEDIA_DIR: z.string('must name the directory for uploaded photos and logos'),
     SMTP_URL: z.optional(

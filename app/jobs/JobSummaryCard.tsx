@@ -76,6 +76,8 @@ export function JobSummaryCard({
         <StageBar job={job} />
         {nextStage ? (
           <ButtonBar
+            // A new control for the last step, so that a double tap cannot mark the job paid.
+            key={nextStage === 'paid_archived' ? 'archive' : 'advance'}
             secondary={stageMenuButton}
             primary={{ label: 'Move to next stage', onPress: onMoveToNextStage }}
           />

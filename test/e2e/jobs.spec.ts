@@ -8,6 +8,7 @@ import {
   pressButtons,
   startAsGuest,
 } from './support/actions';
+import { waitUntilStored } from './support/estimates';
 import { expect, test } from './support/fixtures';
 import { expectStage, startWithJobs } from './support/jobs';
 import { startWithData } from './support/seed';
@@ -34,6 +35,7 @@ test('a half-typed job survives a reload', async ({ page }) => {
   await startAsGuest(page);
   await pressButtons(page, 'New job');
   await fillFields(page, { Title: 'Bathro', 'E-mail': 'ada@' });
+  await waitUntilStored(page, 'ada@');
   await page.reload();
   await expect(getField(page, 'Title')).toHaveValue('Bathro');
   await expect(getField(page, 'E-mail')).toHaveValue('ada@');
@@ -44,6 +46,36 @@ test('a double tap on "Move to next stage" moves two stages', async ({ page }) =
   await pressButtons(page, /^Bathroom/);
   await getButton(page, 'Move to next stage').dblclick();
   await expectStage(page, 'In progress');
+});
+
+test('a double tap does not mark a job in progress as paid', async ({ page }) => {
+  await startWithJobs(page, { title: 'Bathroom', stage: 'in_progress' });
+  await pressButtons(page, /^Bathroom/, 'Move to next stage');
+  await expectStage(page, 'Completed');
+  await page.mouse.down({ clickCount: 2 });
+  await page.mouse.up({ clickCount: 2 });
+  await pressButtons(page, 'Back');
+  await expect(getButton(page, 'Completed 1')).toBeVisible();
+});
+
+test('a restored job form can be started again', async ({ page }) => {
+  await startAsGuest(page);
+  await pressButtons(page, 'New job');
+  await fillFields(page, { Notes: 'Dog in the yard' });
+  await waitUntilStored(page, 'Dog in the yard');
+  await page.reload();
+  await pressButtons(page, 'Start again');
+  await expect(getField(page, 'Notes')).toHaveValue('');
+});
+
+test('a postcode is found without its space', async ({ page }) => {
+  await startWithJobs(
+    page,
+    { title: 'Bathroom', siteAddress: 'Leeds LS1 4AB' },
+    { title: 'Patio' },
+  );
+  await fillFields(page, { 'Search jobs': 'ls14ab' });
+  await expect(getButton(page, /^(Bathroom|Patio)/)).toHaveText([/^Bathroom/]);
 });
 
 test('a double tap on a card does not press the button that opens under it', async ({ page }) => {

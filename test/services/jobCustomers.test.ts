@@ -60,7 +60,7 @@ describe('jobs with one customer name', () => {
     expect(listJobIds(identifyCustomers(buildJobs(jobOverrides)))).toEqual(expected);
   });
 
-  test('give the latest non-empty value of each detail', () => {
+  test('give the newest details, without a field that was cleared', () => {
     const jobs = buildJobs([
       { customerPhone: '600 123 456', siteAddress: 'Flat 2' },
       { customerPhone: '600123456', siteAddress: 'Flat 1', customerEmail: 'ada@example.com' },
@@ -68,7 +68,7 @@ describe('jobs with one customer name', () => {
     expect(identifyCustomers(jobs)[0].details).toMatchObject({
       customerPhone: '600 123 456',
       siteAddress: 'Flat 2',
-      customerEmail: 'ada@example.com',
+      customerEmail: '',
     });
   });
 
