@@ -70,11 +70,14 @@ async function readStoreContent(store, { readMediaBytes }) {
 /** Everything that the open session holds. */
 export async function readDeviceContent(storage) {
   const { store, ...session } = getSession();
+  const localValues = new Map(store.state.getState().localValues);
+  // Every migration raises it.
+  localValues.delete('formatVersion');
   return {
     session,
     deviceId: store.deviceId,
     entitlement: entitlementState.getState(),
-    localValues: Object.fromEntries(store.state.getState().localValues),
+    localValues: Object.fromEntries(localValues),
     ...(await readStoreContent(store, storage)),
   };
 }
