@@ -8,6 +8,7 @@ import {
   selectOption,
   startAsGuest,
 } from '../support/actions';
+import { waitUntilStored } from '../support/estimates';
 import { pickFile } from '../support/photos';
 import { startWithData } from '../support/seed';
 import { createLongName, seedBusiness } from './seed';
@@ -66,6 +67,10 @@ async function tourJobs({ page, visitState }) {
   await page.goto('/job-form');
   await fillFields(page, { 'Customer name': 'Ada' });
   await visitState('customer suggestions');
+  await waitUntilStored(page, '"Ada"');
+  await page.reload();
+  await getButton(page, 'Start again').waitFor();
+  await visitState('restored draft');
 }
 
 async function tourPhotos({ page, visitState }) {
@@ -107,7 +112,7 @@ async function tourEstimateEditor({ page, visitState }) {
   await pressButtons(page, 'Measure', 'Metres', 'Subtract opening');
   await fillFields(page, { Length: '3.2', Width: '2.5', 'Pack size (m²)': '1.44' });
   await visitState('measure sheet');
-  await pressButtons(page, 'Cancel', 'Done', 'Custom');
+  await pressButtons(page, 'Close', 'Done', 'Custom');
   await fillFields(page, { Description: 'Adh' });
   await visitState('line suggestions');
 }
@@ -161,7 +166,9 @@ async function tourSettings({ page, visitState }) {
   await visitState('price item', /^Adhesive/);
   await visitState('delete price item dialog', 'Delete price item');
   await visitState('estimate numbers', 'Cancel', 'Back', 'Back', 'Estimate numbers');
-  await pressButtons(page, 'Back', 'Documents');
+  await fillFields(page, { 'Next number': '412' });
+  await visitState('next number dialog', 'Save');
+  await pressButtons(page, 'Continue', 'Documents');
   await selectOption(page, 'Title', 'My own…');
   await visitState('document settings');
   await page.goto('/upgrade?limit=jobs');
