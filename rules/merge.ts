@@ -1,3 +1,4 @@
+import type { Company } from '@/models/company';
 import type { EditableRow, ReplacedVersion } from '@/models/replacedVersion';
 import { rowMetadataSchema, type RowMetadata } from '@/models/row';
 import type { Row, RowFields, TableName } from '@/models/tables';
@@ -46,6 +47,22 @@ export function isBlankCompany(company: Row): boolean {
   return 'name' in company && company.name === '';
 }
 
+/** Takes the texts and the logo that `company` lacks from `source`. */
+export function fillEmptyCompanyFields(company: Company, source: Company): Company {
+  const emptyFields = (Object.keys(company) as (keyof Company)[]).filter(
+    (field) => company[field] === '',
+  );
+  return {
+    ...company,
+    ...Object.fromEntries(emptyFields.map((field) => [field, source[field]])),
+    logoId: company.logoId ?? source.logoId,
+  };
+}
+
+function hasCommonEditor(row: RowMetadata, other: RowMetadata): boolean {
+  return Object.keys(other.versionVector).some((deviceId) => deviceId in row.versionVector);
+}
+
 function hasSeenEdits(row: RowMetadata, other: RowMetadata): boolean {
   return Object.entries(other.versionVector).every(
     ([deviceId, stamp]) => (row.versionVector[deviceId] ?? -1) >= stamp,
@@ -58,6 +75,10 @@ function isStampedLater(row: RowMetadata, other: RowMetadata): boolean {
 }
 
 function shouldReplace(table: TableName, stored: Row, incoming: Row): boolean {
+  // A company that was started without the account's never replaces it, however late its stamp.
+  if (table === 'company' && !isBlankCompany(stored) && !hasCommonEditor(incoming, stored)) {
+    return false;
+  }
   if (table === 'company' && isBlankCompany(stored) !== isBlankCompany(incoming)) {
     const isConcurrent = !hasSeenEdits(stored, incoming) && !hasSeenEdits(incoming, stored);
     if (isConcurrent) return isBlankCompany(stored);

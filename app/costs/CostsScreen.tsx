@@ -7,7 +7,7 @@ import { DayField } from '@/components/form/DayField';
 import type { Option } from '@/components/form/fieldProps';
 import { FieldRow } from '@/components/form/FieldRow';
 import { Screen } from '@/components/layout/Screen';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { EmptyList } from '@/components/ui/EmptyList';
 import { FilterChips } from '@/components/ui/FilterChips';
 import { useCostReport, type PeriodChoice } from '@/hooks/costs/useCostReport';
 
@@ -43,7 +43,7 @@ export function CostsScreen({ navigation }: TabScreenProps<'Costs'>): ReactEleme
     </>
   );
   const emptyState = (
-    <EmptyState
+    <EmptyList
       icon="bar-chart"
       title="No costs in this period"
       message="Record a repair or maintenance on a tool, or choose another period."
@@ -53,7 +53,7 @@ export function CostsScreen({ navigation }: TabScreenProps<'Costs'>): ReactEleme
         variant="tinted"
         onPress={() => navigation.navigate('Tools')}
       />
-    </EmptyState>
+    </EmptyList>
   );
 
   return (

@@ -8,7 +8,7 @@ import { AppButton } from '@/components/buttons/AppButton';
 import { CardList } from '@/components/data/CardList';
 import { SearchField } from '@/components/form/SearchField';
 import { Screen } from '@/components/layout/Screen';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { EmptyList } from '@/components/ui/EmptyList';
 import { FilterChips } from '@/components/ui/FilterChips';
 import { useEstimateList, type StatusFilter } from '@/hooks/estimates/useEstimateList';
 import { ESTIMATE_STATUSES } from '@/models/estimate';
@@ -53,15 +53,15 @@ export function EstimatesScreen({ navigation }: TabScreenProps<'Estimates'>): Re
         }
         empty={
           hasNoEstimates ? (
-            <EmptyState
+            <EmptyList
               icon="description"
               title="No estimates yet"
               message="Price a job line by line, then send it as a PDF."
             >
               <AppButton label="New estimate" icon="add" onPress={() => setIsPickingJob(true)} />
-            </EmptyState>
+            </EmptyList>
           ) : (
-            <EmptyState
+            <EmptyList
               icon="search-off"
               title="No estimates match"
               message="Try another number, job, customer or status."

@@ -5,7 +5,7 @@ import { AppButton } from '@/components/buttons/AppButton';
 import { CardList } from '@/components/data/CardList';
 import { SearchField } from '@/components/form/SearchField';
 import { AppText } from '@/components/ui/AppText';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { EmptyList } from '@/components/ui/EmptyList';
 import { FilterChips } from '@/components/ui/FilterChips';
 import { useJobList, type JobListItem, type JobListState } from '@/hooks/jobs/useJobList';
 import { JOB_STAGES, type Job } from '@/models/job';
@@ -34,7 +34,7 @@ function EmptyJobList({ list }: { list: JobListState }): ReactElement {
   if (matchCount === 0) return <NoMatchingJobs />;
   const subject = list.filter === 'active' ? 'No active jobs' : 'No jobs at this stage';
   return (
-    <EmptyState
+    <EmptyList
       icon="filter-list"
       title={list.query.trim() === '' ? subject : `${subject} match`}
       message="Choose another stage above, or add a new job."

@@ -4,7 +4,7 @@ import { AppButton } from '@/components/buttons/AppButton';
 import { CardList } from '@/components/data/CardList';
 import { BottomSheet } from '@/components/dialogs/BottomSheet';
 import { SearchField } from '@/components/form/SearchField';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { EmptyList } from '@/components/ui/EmptyList';
 import { useJobChoices } from '@/hooks/jobs/useJobChoices';
 import type { Job } from '@/models/job';
 
@@ -57,7 +57,7 @@ export function JobPickerSheet({
           empty={<NoMatchingJobs />}
         />
       ) : (
-        <EmptyState
+        <EmptyList
           icon="work-outline"
           title={includeArchived ? 'No jobs yet' : 'No active jobs'}
           message={onNewJob ? 'Add the job first.' : 'Add a job on the Jobs tab first.'}

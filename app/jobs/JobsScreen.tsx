@@ -5,6 +5,7 @@ import type { TabScreenProps } from '@/app/navigation/types';
 import { AddButton } from '@/components/buttons/AddButton';
 import { AppButton } from '@/components/buttons/AppButton';
 import { Screen } from '@/components/layout/Screen';
+import { EmptyList } from '@/components/ui/EmptyList';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { createStylesHook } from '@/context/theme';
 import { useIsTablet } from '@/hooks/core/useIsTablet';
@@ -33,13 +34,13 @@ export function JobsScreen({ navigation, route }: TabScreenProps<'Jobs'>): React
   if (!hasJobs) {
     return (
       <Screen title="Jobs">
-        <EmptyState
+        <EmptyList
           icon="work-outline"
           title="No jobs yet"
           message="Add a job, price it and send the estimate before you leave the site."
         >
           <AppButton label="New job" icon="add" onPress={openNewJobForm} />
-        </EmptyState>
+        </EmptyList>
       </Screen>
     );
   }

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { EmptyState } from '@/components/ui/EmptyState';
+import { EmptyList } from '@/components/ui/EmptyList';
 
 export function NoMatchingJobs(): ReactElement {
   return (
-    <EmptyState
+    <EmptyList
       icon="search-off"
       title="No matching jobs"
       message="Try part of a title, customer name, phone number or address."

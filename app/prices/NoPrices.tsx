@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { EmptyState } from '@/components/ui/EmptyState';
+import { EmptyList } from '@/components/ui/EmptyList';
 
 interface NoPricesProps {
   query: string;
@@ -11,15 +11,15 @@ interface NoPricesProps {
 export function NoPrices({ query, children }: NoPricesProps): ReactElement {
   if (query !== '')
     return (
-      <EmptyState icon="search-off" title="No prices match" message="Try fewer or shorter words." />
+      <EmptyList icon="search-off" title="No prices match" message="Try fewer or shorter words." />
     );
   return (
-    <EmptyState
+    <EmptyList
       icon="sell"
       title="No prices yet"
       message="Save the work and materials you price often, and add them to an estimate with one tap."
     >
       {children}
-    </EmptyState>
+    </EmptyList>
   );
 }

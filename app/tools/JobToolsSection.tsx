@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { AddTile } from '@/components/buttons/AddTile';
 import { Section } from '@/components/layout/Section';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { EmptyList } from '@/components/ui/EmptyList';
 import { useToolActions } from '@/hooks/tools/useToolActions';
 import { useTools } from '@/hooks/tools/useTools';
 import type { Job } from '@/models/job';
@@ -33,7 +33,7 @@ export function JobToolsSection({ job }: { job: Job }): ReactElement {
           title="Assign tool"
           tools={tools.filter((tool) => tool.status === 'available')}
           empty={
-            <EmptyState icon="handyman" title="No tools are available" message={emptyMessage} />
+            <EmptyList icon="handyman" title="No tools are available" message={emptyMessage} />
           }
           onPick={(tool) => assignTool(tool.id, job.id)}
           onClose={() => setIsPickerOpen(false)}

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { CardList } from '@/components/data/CardList';
 import { BottomSheet } from '@/components/dialogs/BottomSheet';
 import { SearchField } from '@/components/form/SearchField';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { EmptyList } from '@/components/ui/EmptyList';
 import type { Tool } from '@/models/tool';
 import { createSearchMatcher, normalizeForSearch } from '@/rules/search';
 import { memoizeByIdentity } from '@/utils/memoize';
@@ -37,7 +37,7 @@ export function ToolPickerSheet({
   const matchesQuery = createSearchMatcher(query);
   const isSearchable = tools.length >= MIN_SEARCHABLE_COUNT || query !== '';
   const noMatches = (
-    <EmptyState
+    <EmptyList
       icon="search-off"
       title="No tools found"
       message="Try another name or serial number."

@@ -5,7 +5,7 @@ import { AddButton } from '@/components/buttons/AddButton';
 import { AppButton } from '@/components/buttons/AppButton';
 import { CardList } from '@/components/data/CardList';
 import { Screen } from '@/components/layout/Screen';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { EmptyList } from '@/components/ui/EmptyList';
 import { FilterChips } from '@/components/ui/FilterChips';
 import { useToolList } from '@/hooks/tools/useToolList';
 import type { ToolStatus } from '@/models/tool';
@@ -32,21 +32,21 @@ export function ToolsScreen({ navigation }: TabScreenProps<'Tools'>): ReactEleme
 
   const emptyState =
     hasTools && filter !== 'all' ? (
-      <EmptyState
+      <EmptyList
         icon="handyman"
         title={EMPTY_FILTER_TITLES[filter]}
         message="Open a tool to change its status."
       >
         <AppButton label="Show all tools" variant="tinted" onPress={() => setFilter('all')} />
-      </EmptyState>
+      </EmptyList>
     ) : (
-      <EmptyState
+      <EmptyList
         icon="handyman"
         title="No tools yet"
         message="Add your tools to see who has each one and what it costs to keep running."
       >
         <AppButton label="New tool" icon="add" onPress={openNewTool} />
-      </EmptyState>
+      </EmptyList>
     );
 
   return (

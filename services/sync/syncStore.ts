@@ -18,7 +18,12 @@ import { sendSyncRequest } from '../api/syncApi';
 import { applyPage, type Exchange } from './applyPage';
 import { readPushPage, type PushPage } from './pushPage';
 import { markParentsUnchecked, repairParents } from './repairs';
-import { readStoredCursor, resolveCursor, writeStoredCursor } from './syncSettings';
+import {
+  clearSyncSettings,
+  readStoredCursor,
+  resolveCursor,
+  writeStoredCursor,
+} from './syncSettings';
 import { LAST_SYNCED_AT, REPLICA, WAS_SERVER_RESTORED, type Replica } from './syncValues';
 import { countDirtyRows } from './workCounts';
 
@@ -38,6 +43,13 @@ interface SyncOptions {
 
 function createReplica(): Replica {
   return { id: createRandomId(), replyCount: 0, checkpoint: INITIAL_CHECKPOINT };
+}
+
+/** The id is stored before the first request, so that a retry is granted the same numbers. */
+function ensureReplica(store: LocalStore): Promise<void> {
+  return store.commit((transaction) =>
+    transaction.updateLocalValue(REPLICA, (replica) => replica ?? createReplica()),
+  );
 }
 
 function isLastExchange({ sent, reply }: Exchange): boolean {
@@ -146,11 +158,7 @@ export async function syncStore(
   client: HttpClient,
   options: SyncOptions = {},
 ): Promise<void> {
-  // The id is stored before the first request, so that a retry is granted the same numbers.
-  await store.commit((transaction) =>
-    transaction.updateLocalValue(REPLICA, (replica) => replica ?? createReplica()),
-  );
-
+  await ensureReplica(store);
   const refusals: Refusal[] = [];
   let sentRowCount = 0;
   while (!options.signal?.aborted) {
@@ -161,4 +169,15 @@ export async function syncStore(
     sentRowCount += countRows(exchange.sent.rows);
     options.onProgress?.(await measureProgress(store, exchange, sentRowCount));
   }
+}
+
+/** One small request from a new store. A reply to cursor 0 always holds the company. */
+export async function pullCompanyAndNumbering(
+  store: LocalStore,
+  client: HttpClient,
+): Promise<void> {
+  await ensureReplica(store);
+  await exchangePage(store, client, { pageSize: 1 }, []);
+  // The first full sync starts at cursor 0 too, to get a full page of priority rows.
+  await clearSyncSettings(store.id);
 }

@@ -3,6 +3,8 @@ import type { Checkpoint, Refusal } from '@/models/sync';
 import type { Row } from '@/models/tables';
 import type { ParentTable } from '@/store/childrenDigest';
 import { defineLocalValue } from '@/store/localValues';
+import { selectLocalValue } from '@/store/selectors';
+import type { StoreState } from '@/store/state';
 
 /** The sync state that must change in the same transaction as the rows. */
 export interface Replica {
@@ -37,3 +39,9 @@ export const UNCHECKED_PARENTS = defineLocalValue<ParentIds>('uncheckedParents',
 
 /** True from noticing a restored server until the media step has handled it. */
 export const WAS_SERVER_RESTORED = defineLocalValue('wasServerRestored', false);
+
+/** True while an account is known to have rows, and this store's first pull has not finished. */
+export function selectIsRestoring(state: StoreState): boolean {
+  const serverVersion = selectLocalValue(state, REPLICA)?.checkpoint.version ?? 0;
+  return serverVersion > 0 && selectLocalValue(state, LAST_SYNCED_AT) === null;
+}

@@ -163,10 +163,13 @@ test('a long restore shows its progress and leaves the app usable', async ({ pag
 
   await startSignedIn(page, account);
   await expect(getButton(page, 'Restoring your work')).toContainText(/[1-9]\d%/);
+  await expect(getJobCard(page, 'Kitchen')).toBeVisible();
   await createJob(page, 'Porch');
+  await openTab(page, 'Tools');
+  await expect(getVisibleText(page, 'Your work is being restored')).toBeVisible();
   releaseLaterPages();
   await expect(getButton(page, 'Restoring your work')).toBeHidden();
-  await expect(getJobCard(page, 'Kitchen')).toBeVisible();
+  await expect(getVisibleText(page, 'No tools yet')).toBeVisible();
   await expect.poll(() => listServerJobTitles(account)).toEqual(['Kitchen', 'Porch']);
 });
 

@@ -4,7 +4,7 @@ import { listTableRows, type RowsByTable, type SyncReply, type SyncRequest } fro
 import { reserveNumbers } from '@/rules/numberReservations';
 
 import type { AppDependencies } from '../../dependencies';
-import { pullRows } from './pull';
+import { pullPriorityRows, pullRows } from './pull';
 import { pushRows } from './push';
 import { createCheckpoint, isKnownCheckpoint, lockSyncState, saveSyncState } from './syncState';
 
@@ -36,6 +36,10 @@ export function syncAccount(
     // The range ends before this push, so that the device does not receive its own rows.
     const range = { after: request.cursor, last: version };
     const pulled = await pullRows(transaction, range, request.pageSize);
+    const startsLongPull = request.cursor === 0 && pulled.nextCursor !== null;
+    const priorityRows = startsLongPull
+      ? await pullPriorityRows(transaction, version, request.pageSize)
+      : {};
 
     const numbering = reserveNumbers(state, request.replicaId, request.numbering);
     const checkpoint =
@@ -48,7 +52,7 @@ export function syncAccount(
       checkpoint,
       cursor: pulled.nextCursor ?? checkpoint.version,
       numbering: numbering.granted,
-      rows: combineRows(pulled.rows, pushed.rows),
+      rows: [pulled.rows, priorityRows, pushed.rows].reduce(combineRows),
       refusals: pushed.refusals,
     };
   });

@@ -86,6 +86,27 @@ export function selectRowsByVersion(
   return selectRows(transaction, table, sql`version > ${range.after} and version <= ${range.last}`);
 }
 
+/** The undeleted rows changed last, archived jobs after all others, as far as `limits` allow. */
+export function selectRecentRows(
+  transaction: AccountTransaction,
+  table: TableName,
+  limits: { lastVersion: number; rowCount: number; jsonLength: number },
+): Promise<Row[]> {
+  const order = table === 'jobs' ? sql`stage = 'paid_archived', version desc` : sql`version desc`;
+  return selectRows(
+    transaction,
+    table,
+    sql`id = any(array(
+      select id from (
+        select id, sum(json_length) over (order by ${order}) as total_length
+        from ${TABLE_SQL[table].name}
+        where account_id = ${transaction.accountId} and version <= ${limits.lastVersion} and not deleted
+        order by ${order} limit ${limits.rowCount}
+      ) recent where total_length <= ${limits.jsonLength}
+    ))`,
+  );
+}
+
 /** The first `limit` changes in `range`, over all tables, in version order. */
 export async function selectChanges(
   { executor, accountId }: AccountTransaction,
