@@ -22,11 +22,16 @@ export function saveDraft(store: LocalStore, key: string, draft: unknown): Promi
   );
 }
 
+export function listDraftKeys(store: LocalStore): string[] {
+  return [...store.state.getState().localValues.keys()]
+    .filter((key) => key.startsWith(DRAFT_KEY_PREFIX))
+    .map((key) => key.slice(DRAFT_KEY_PREFIX.length));
+}
+
 export function copyDrafts(source: LocalStore, target: LocalStore): Promise<void> {
   return target.commit(async (transaction) => {
-    for (const [key, draft] of source.state.getState().localValues) {
-      if (!key.startsWith(DRAFT_KEY_PREFIX)) continue;
-      await transaction.setLocalValue(defineLocalValue<unknown>(key, null), draft);
+    for (const key of listDraftKeys(source)) {
+      await transaction.setLocalValue(defineDraft(key), readDraft(source, key));
     }
   });
 }

@@ -10,11 +10,13 @@ import { Section } from '@/components/layout/Section';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { StatusPill } from '@/components/ui/StatusPill';
+import { useMoveToGuest } from '@/hooks/account/useMoveToGuest';
 import { useSession } from '@/hooks/account/useSession';
 import { useSignOut } from '@/hooks/account/useSignOut';
 import { useSyncIssues } from '@/hooks/account/useSyncIssues';
 import { useSyncSummary } from '@/hooks/account/useSyncSummary';
-import { setGuestUploadOffered } from '@/services/account/guestWork';
+import { offerGuestUpload } from '@/services/account/guestWork';
+import type { Account } from '@/store/sessionState';
 
 import { GUEST_BACKUP_MESSAGE } from './GuestBackupNotice';
 import { KeptCopyList } from './KeptCopyList';
@@ -61,16 +63,17 @@ function SyncStatusRow(): ReactElement {
   );
 }
 
-function AccountRows({ email }: { email: string }): ReactElement {
+function AccountRows({ account }: { account: Account }): ReactElement {
   const navigation = useNavigation();
   const { token, guestWork } = useSession();
   const { isPreparing, signOut } = useSignOut();
+  const moveToGuest = useMoveToGuest();
   const isSignedIn = token !== null;
   return (
     <>
       <Card>
         <Identity
-          name={email}
+          name={account.email}
           detail={isSignedIn ? 'Signed in' : 'Not signed in. Changes stay on this device.'}
         />
       </Card>
@@ -83,7 +86,7 @@ function AccountRows({ email }: { email: string }): ReactElement {
           icon="cloud-upload"
           label="Upload guest work"
           detail={guestWork.description}
-          onPress={() => setGuestUploadOffered(true)}
+          onPress={offerGuestUpload}
         />
       )}
       {isSignedIn && (
@@ -91,6 +94,14 @@ function AccountRows({ email }: { email: string }): ReactElement {
           icon="lock"
           label="Change password"
           onPress={() => navigation.navigate('ChangePassword')}
+        />
+      )}
+      {!isSignedIn && (
+        <MenuRow
+          icon="person"
+          label="Move to guest work"
+          detail="If this account no longer exists"
+          onPress={() => moveToGuest(account)}
         />
       )}
       <MenuRow
@@ -115,7 +126,7 @@ export function AccountSection(): ReactElement {
   const { account, token } = useSession();
   return (
     <Section title="Account">
-      {account ? <AccountRows email={account.email} /> : <GuestCard />}
+      {account ? <AccountRows account={account} /> : <GuestCard />}
       {token === null && <KeptCopyList />}
     </Section>
   );

@@ -9,14 +9,29 @@ import { Inline } from '@/components/layout/Inline';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { getDeviceLocale } from '@/device/locale';
-import { useKeptCopies } from '@/hooks/account/useKeptCopies';
+import { useAmbiguousCopyContents, useKeptCopies } from '@/hooks/account/useKeptCopies';
+import { useMoveToGuest } from '@/hooks/account/useMoveToGuest';
+import { useMenu } from '@/hooks/core/useMenu';
+import type { KeptCopy } from '@/store/sessionState';
 import { space } from '@/styles/tokens';
 
-export function KeptCopyList(): ReactElement[] {
+function KeptCopyCard({ copy }: { copy: KeptCopy }): ReactElement {
   const cardStyles = useCardStyles();
-  const { copies, openCopy, removeCopy } = useKeptCopies();
-  return copies.map((copy) => (
-    <View key={copy.id} style={[cardStyles.card, styles.row]}>
+  const showMenu = useMenu();
+  const moveToGuest = useMoveToGuest();
+  const { openCopy, removeCopy } = useKeptCopies();
+  const contents = useAmbiguousCopyContents(copy);
+  const name = contents === null ? copy.email : `${copy.email} (${contents})`;
+
+  function showOptions(): Promise<void> {
+    return showMenu(name, [
+      { label: 'Move to guest work', onPress: () => moveToGuest(copy) },
+      { label: 'Remove copy', destructive: true, onPress: () => removeCopy(copy) },
+    ]);
+  }
+
+  return (
+    <View style={[cardStyles.card, styles.row]}>
       <Touchable onPress={() => openCopy(copy)} style={styles.openButton}>
         <Inline gap="md">
           <Icon name="account-circle" />
@@ -24,6 +39,7 @@ export function KeptCopyList(): ReactElement[] {
             <AppText variant="strong" numberOfLines={2}>
               {copy.email}
             </AppText>
+            {contents !== null && <AppText variant="detail">{contents}</AppText>}
             <AppText variant="detail" tone="muted">
               Open the copy from {getDeviceLocale().formatDateTime(copy.keptAt)}
             </AppText>
@@ -31,13 +47,17 @@ export function KeptCopyList(): ReactElement[] {
         </Inline>
       </Touchable>
       <IconButton
-        icon="delete-outline"
-        label={`Remove the copy of ${copy.email}`}
+        icon="more-vert"
+        label={`Options for the copy of ${name}`}
         tone="muted"
-        onPress={() => removeCopy(copy)}
+        onPress={showOptions}
       />
     </View>
-  ));
+  );
+}
+
+export function KeptCopyList(): ReactElement[] {
+  return useKeptCopies().copies.map((copy) => <KeptCopyCard key={copy.id} copy={copy} />);
 }
 
 const styles = StyleSheet.create({

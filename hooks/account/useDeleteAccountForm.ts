@@ -1,11 +1,11 @@
 import * as z from 'zod/mini';
 
 import { useDialog } from '@/context/dialog';
-import { useServices } from '@/context/services';
 import { showToast } from '@/hooks/core/toast';
 import { useBusyState } from '@/hooks/core/useBusyState';
 import { loginRequestSchema } from '@/models/account';
-import { deleteAccountAndStore } from '@/services/account/authentication';
+import { closeAndRemoveAccount, moveCopyToGuest } from '@/services/account/accountCopies';
+import { deleteServerAccount } from '@/services/account/authentication';
 
 import { useAccountForm, type AccountForm } from './useAccountForm';
 import { useSession } from './useSession';
@@ -14,15 +14,24 @@ const deletionSchema = z.extend(loginRequestSchema, { keepWork: z.boolean() });
 
 type DeleteAccountForm = AccountForm<z.infer<typeof deletionSchema>> & { isDeleting: boolean };
 
+/** Reports by toast, because the form is unmounted together with the account's screens. */
+async function closeDeletedAccount(accountId: string, keepWork: boolean): Promise<void> {
+  try {
+    await (keepWork ? moveCopyToGuest(accountId) : closeAndRemoveAccount(accountId, 'all'));
+    showToast('Account deleted');
+  } catch {
+    showToast('Account deleted. Its work is still on this device, as a kept copy.');
+  }
+}
+
 export function useDeleteAccountForm(): DeleteAccountForm {
   const { account, store } = useSession();
-  const { apiUrl } = useServices();
   const dialog = useDialog();
   const [isDeleting, runWhileDeleting] = useBusyState();
 
   const initialValues = { email: account?.email ?? '', password: '', keepWork: true };
   const form = useAccountForm(initialValues, deletionSchema, async (client, values) => {
-    const { keepWork, ...credentials } = values;
+    const { keepWork } = values;
     const isConfirmed = await dialog.askConfirmation({
       title: 'Delete your account?',
       message: keepWork
@@ -32,10 +41,10 @@ export function useDeleteAccountForm(): DeleteAccountForm {
       destructive: true,
     });
     if (!isConfirmed) return;
-    await runWhileDeleting(() =>
-      deleteAccountAndStore(store, client, { apiUrl, credentials, keepWork }),
-    );
-    showToast('Account deleted');
+    await runWhileDeleting(async () => {
+      await deleteServerAccount(store, client, values);
+      await closeDeletedAccount(store.id, keepWork);
+    });
   });
 
   return { ...form, isDeleting };

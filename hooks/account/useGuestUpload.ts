@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 import { useDialog, type DialogRequest } from '@/context/dialog';
 import { showToast } from '@/hooks/core/toast';
 import type { Renumbering } from '@/rules/guestNumbers';
-import { setGuestUploadOffered, uploadGuestWork } from '@/services/account/guestWork';
+import { postponeGuestUpload, uploadGuestWork } from '@/services/account/guestWork';
 import { syncState } from '@/services/account/syncState';
 import { describeError } from '@/utils/errors';
 
@@ -18,7 +18,7 @@ interface GuestUpload {
 
 function describeRenumberings(renumberings: Renumbering[]): string {
   const lines = renumberings.map(({ oldNumber, newNumber }) => `${oldNumber} is now ${newNumber}`);
-  return `Your account already uses some estimate numbers, so these drafts have new ones:\n\n${lines.join('\n')}`;
+  return `Your account is already past some estimate numbers, so these drafts have new ones:\n\n${lines.join('\n')}`;
 }
 
 /** The offer is part of the stored session, so an interrupted upload is offered again. */
@@ -34,7 +34,7 @@ export function useGuestUpload(): GuestUpload {
       if (renumberings.length === 0) showToast('Guest work added to your account');
       else await dialog.showMessage('Guest work added', describeRenumberings(renumberings));
     } catch (error) {
-      await setGuestUploadOffered(false);
+      await postponeGuestUpload();
       await dialog.showMessage(
         'Your guest work was not uploaded',
         `${describeError(error)} The work is still on this device, and you can upload it from Settings.`,
@@ -43,7 +43,7 @@ export function useGuestUpload(): GuestUpload {
   }
 
   async function declineOffer(): Promise<void> {
-    await setGuestUploadOffered(false);
+    await postponeGuestUpload();
     showToast('You can upload it later from Settings');
   }
 

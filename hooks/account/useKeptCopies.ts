@@ -1,11 +1,10 @@
+import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { useDialog } from '@/context/dialog';
-import {
-  countUnsyncedWorkOfCopy,
-  openAccount,
-  removeKeptCopy,
-} from '@/services/account/accountCopies';
+import { showErrorToast } from '@/hooks/core/toast';
+import { openAccount, removeKeptCopy, runWithKeptCopy } from '@/services/account/accountCopies';
+import { countDeviceOnlyWork, countWork } from '@/services/sync/workCounts';
 import { sessionState, type KeptCopy } from '@/store/sessionState';
 
 import { useSession } from './useSession';
@@ -22,7 +21,7 @@ export function useKeptCopies(): KeptCopies {
   const dialog = useDialog();
 
   async function removeCopy({ id, email }: KeptCopy): Promise<void> {
-    const unsynced = await countUnsyncedWorkOfCopy(id);
+    const unsynced = await runWithKeptCopy(id, countDeviceOnlyWork);
     const isConfirmed = await dialog.askConfirmation({
       title: 'Remove this copy?',
       message:
@@ -40,4 +39,26 @@ export function useKeptCopies(): KeptCopies {
     openCopy: (copy) => openAccount(copy, null),
     removeCopy,
   };
+}
+
+/**
+ * What `copy` holds, if another account on this device has the same e-mail address. Otherwise null,
+ * since counting loads the copy's store.
+ */
+export function useAmbiguousCopyContents({ id, email }: KeptCopy): string | null {
+  const { account, keptCopies } = useSession();
+  const isAmbiguous = [account, ...keptCopies].some(
+    (other) => other?.email === email && other.id !== id,
+  );
+  const [contents, setContents] = useState<string | null>(null);
+
+  useEffect(() => {
+    if (!isAmbiguous) return;
+    runWithKeptCopy(id, countWork).then(
+      ({ description }) => setContents(description || 'No work'),
+      showErrorToast,
+    );
+  }, [id, isAmbiguous]);
+
+  return isAmbiguous ? contents : null;
 }

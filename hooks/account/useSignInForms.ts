@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import type * as z from 'zod/mini';
 
+import { useServices } from '@/context/services';
 import { showToast } from '@/hooks/core/toast';
 import {
   loginRequestSchema,
@@ -12,7 +13,9 @@ import {
   type ResetCodeRequest,
   type ResetPasswordRequest,
 } from '@/models/account';
+import { UserError } from '@/models/userError';
 import { openAccount } from '@/services/account/accountCopies';
+import { prepareAccountStore } from '@/services/account/authentication';
 import { logIn, requestResetCode, resetPassword, signUp } from '@/services/api/accountApi';
 import type { HttpClient } from '@/services/api/httpClient';
 import type { LocalStore } from '@/store/localStore';
@@ -48,8 +51,11 @@ function useEmailForm<Fields extends object, Output extends object>(
 }
 
 export function useSignInForm(): AccountForm<Credentials> {
+  const { apiUrl } = useServices();
   return useEmailForm({ password: '' }, loginRequestSchema, async (client, credentials) => {
-    await completeSignIn(await logIn(client, credentials));
+    const response = await logIn(client, credentials);
+    await prepareAccountStore(apiUrl, response);
+    await completeSignIn(response);
   });
 }
 
@@ -67,9 +73,18 @@ export function useResetCodeForm(onSent: (email: string) => void): AccountForm<R
 }
 
 export function useResetPasswordForm(email: string): AccountForm<ResetPasswordRequest> {
+  const { apiUrl } = useServices();
   const initialValues = { email, code: '', newPassword: '' };
   return useAccountForm(initialValues, resetPasswordRequestSchema, async (client, request) => {
-    await completeSignIn(await resetPassword(client, request));
+    const response = await resetPassword(client, request);
+    await prepareAccountStore(apiUrl, response).catch((cause) => {
+      // The code is used up, so submitting this form again cannot succeed.
+      throw new UserError(
+        'Your password was changed, but your account could not be opened. Check your signal, then go back and sign in.',
+        { cause },
+      );
+    });
+    await completeSignIn(response);
   });
 }
 

@@ -41,8 +41,8 @@ export function useSignOut(): { isPreparing: boolean; signOut: () => Promise<voi
     const choice = await dialog.askChoice(createSignOutQuestion(unsynced));
     if (choice === null) return;
     try {
-      if (choice === 'keep') await closeAccount('welcome');
-      else await closeAndRemoveAccount(store.id, 'welcome', unsynced);
+      if (choice === 'keep') await closeAccount();
+      else await closeAndRemoveAccount(store.id, unsynced);
     } catch (error) {
       // A toast, because `dialog` is unmounted together with the account's screens.
       showToast(describeError(error));

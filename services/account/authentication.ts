@@ -1,18 +1,18 @@
-import type { Credentials } from '@/models/account';
+import type { AuthResponse } from '@/models/account';
 import type { LocalStore } from '@/store/localStore';
 
-import { deleteAccount, logIn, logOut } from '../api/accountApi';
+import { deleteAccount, logOut } from '../api/accountApi';
 import { createHttpClient, type HttpClient } from '../api/httpClient';
-import { countUnsyncedWork, type WorkCounts } from '../sync/workCounts';
-import { closeAndRemoveAccount } from './accountCopies';
+import { countDeviceOnlyWork, type WorkCounts } from '../sync/workCounts';
 import { requestSync } from './backgroundSync';
-import { keepWorkAsGuest } from './guestWork';
+import { loadSyncEngine } from './loadSyncEngine';
+import { runSessionTask } from './session';
+import { runWithStore } from './stores';
 
 const FINAL_SYNC_TIMEOUT_MS = 5000;
 
 interface DeletionOptions {
-  apiUrl: string;
-  credentials: Credentials;
+  password: string;
   keepWork: boolean;
 }
 
@@ -21,31 +21,45 @@ export function revokeToken(client: HttpClient): void {
   logOut(client).catch(() => undefined);
 }
 
-/** Tries briefly to push what is waiting, then returns what is still unsynced. */
+/**
+ * Stores the company and estimate numbers of an account that is new to this device. Without them
+ * its first estimate would get the default tax and number 1, so a failure must end the sign-in.
+ */
+export function prepareAccountStore(
+  apiUrl: string,
+  { accountId, token }: AuthResponse,
+): Promise<void> {
+  return runSessionTask(async ({ account, keptCopies }) => {
+    if ([account, ...keptCopies].some((known) => known?.id === accountId)) return;
+    const client = createHttpClient({ baseUrl: apiUrl, token });
+    try {
+      const engine = await loadSyncEngine();
+      await runWithStore(accountId, (store) => engine.pullCompanyAndNumbering(store, client));
+    } catch (error) {
+      revokeToken(client);
+      throw error;
+    }
+  });
+}
+
+/** Tries briefly to push what is waiting, then returns what only this device has. */
 export async function prepareSignOut(store: LocalStore): Promise<WorkCounts> {
   let timer: ReturnType<typeof setTimeout> | undefined;
   const timeout = new Promise((resolve) => (timer = setTimeout(resolve, FINAL_SYNC_TIMEOUT_MS)));
   await Promise.race([requestSync(), timeout]);
   clearTimeout(timer);
-  return countUnsyncedWork(store);
+  return countDeviceOnlyWork(store);
 }
 
-async function verifyPassword(apiUrl: string, credentials: Credentials): Promise<void> {
-  const { token } = await logIn(createHttpClient({ baseUrl: apiUrl }), credentials);
-  revokeToken(createHttpClient({ baseUrl: apiUrl, token }));
-}
-
-/** Deletes the account of `store` on the server, and then `store` itself. */
-export async function deleteAccountAndStore(
+/** With `keepWork`, all rows and files are first downloaded into `store`. No other store changes. */
+export async function deleteServerAccount(
   store: LocalStore,
   client: HttpClient,
-  { apiUrl, credentials, keepWork }: DeletionOptions,
+  { password, keepWork }: DeletionOptions,
 ): Promise<void> {
   if (keepWork) {
-    // Otherwise a wrong password would leave the account's work in the guest store.
-    await verifyPassword(apiUrl, credentials);
-    await keepWorkAsGuest(store, client);
+    const engine = await loadSyncEngine();
+    await engine.downloadAccount(store, client);
   }
-  await deleteAccount(client, { password: credentials.password });
-  await closeAndRemoveAccount(store.id, keepWork ? 'guest' : 'welcome', 'all');
+  await deleteAccount(client, { password });
 }

@@ -1,6 +1,7 @@
 import { UserError } from '@/models/userError';
-import type { Renumbering } from '@/rules/guestNumbers';
+import { joinNumberings, type Renumbering } from '@/rules/guestNumbers';
 import { GUEST_STORE_ID, type LocalStore } from '@/store/localStore';
+import { ESTIMATE_NUMBERING } from '@/store/localValues';
 import type { GuestWork } from '@/store/sessionState';
 
 import type { HttpClient } from '../api/httpClient';
@@ -23,10 +24,38 @@ export async function readGuestWork(guestStore: LocalStore): Promise<GuestWork |
   return total === 0 ? null : { description, isOfferPending: false };
 }
 
-export function setGuestUploadOffered(isOfferPending: boolean): Promise<void> {
-  return runSessionTask(({ guestWork }) =>
-    updateSession({ guestWork: guestWork && { ...guestWork, isOfferPending } }),
+/** Raises the account's estimate counter to the guest's. Call it only inside `runSessionTask`. */
+export async function adoptGuestCounter(accountId: string): Promise<void> {
+  const guestNumbering = await runWithStore(GUEST_STORE_ID, (guestStore) =>
+    guestStore.read((reader) => reader.getLocalValue(ESTIMATE_NUMBERING)),
   );
+  await runWithStore(accountId, (accountStore) =>
+    accountStore.commit((transaction) =>
+      transaction.updateLocalValue(ESTIMATE_NUMBERING, (numbering) =>
+        joinNumberings(numbering, guestNumbering),
+      ),
+    ),
+  );
+}
+
+export function offerGuestUpload(): Promise<void> {
+  return runSessionTask(({ guestWork }) =>
+    updateSession({ guestWork: guestWork && { ...guestWork, isOfferPending: true } }),
+  );
+}
+
+/** Ends the offer. The guest's rows stay behind, but the account must not reuse their numbers. */
+export function postponeGuestUpload(): Promise<void> {
+  return runSessionTask(async ({ account, guestWork }) => {
+    if (!account || !guestWork) return;
+    try {
+      await adoptGuestCounter(account.id);
+    } finally {
+      // The offer is modal, so it has to close on a full disk too.
+      await updateSession({ guestWork: { ...guestWork, isOfferPending: false } });
+    }
+    void requestSync();
+  });
 }
 
 /** Moves the guest's work into `accountStore`. Returns the drafts that got a new number. */
@@ -52,19 +81,4 @@ export async function uploadGuestWork(
   } finally {
     syncState.setState({ isAddingGuestWork: false });
   }
-}
-
-/** Downloads all rows and files of the account, and adds them to the guest store. */
-export async function keepWorkAsGuest(accountStore: LocalStore, client: HttpClient): Promise<void> {
-  const engine = await loadSyncEngine();
-  await engine.downloadAccount(accountStore, client);
-  await runSessionTask(async () => {
-    await assertAccountIsOpen(accountStore);
-    const guestWork = await runWithStore(GUEST_STORE_ID, async (guestStore) => {
-      await engine.copyAccountStore(accountStore, guestStore, client);
-      return readGuestWork(guestStore);
-    });
-    await assertAccountIsOpen(accountStore);
-    await updateSession({ guestWork });
-  });
 }

@@ -11,6 +11,8 @@ import { copyAccountWorkToGuest, copyGuestWorkToAccount } from '../sync/copyWork
 import { createSyncController, type SyncController } from '../sync/syncController';
 import { syncStore } from '../sync/syncStore';
 
+export { pullCompanyAndNumbering } from '../sync/syncStore';
+
 export function createAccountSyncController(store: LocalStore, client: HttpClient): SyncController {
   return createSyncController(store, client, createMediaStep(store, client));
 }
@@ -37,15 +39,8 @@ export async function copyGuestStore(
 export async function copyAccountStore(
   accountStore: LocalStore,
   guestStore: LocalStore,
-  client: HttpClient,
 ): Promise<void> {
-  await copyAccountWorkToGuest(accountStore, {
-    guestStore,
-    client,
-    async copyMediaFiles() {
-      await downloadAllMedia(accountStore, client);
-      await copyMediaFiles(accountStore.id, guestStore.id);
-    },
-  });
+  await copyMediaFiles(accountStore.id, guestStore.id);
+  await copyAccountWorkToGuest(accountStore, guestStore);
   await copyDrafts(accountStore, guestStore);
 }

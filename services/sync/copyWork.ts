@@ -4,6 +4,7 @@ import type { EstimateNumbering } from '@/rules/estimateNumbers';
 import {
   createReplacedVersion,
   extractFields,
+  fillEmptyCompanyFields,
   hasSameContent,
   isBlankCompany,
   mergeRow,
@@ -24,7 +25,7 @@ interface CopyWorkOptions {
   guestStore: LocalStore;
   /** Authenticated as the account of the account's store. */
   client: HttpClient;
-  /** Copies the source store's files to the target store. It is called again after a crash. */
+  /** Copies the guest's files to the account's store. It is called again after a crash. */
   copyMediaFiles: () => Promise<void>;
 }
 
@@ -90,7 +91,10 @@ async function mergeTables(transaction: StoreTransaction, rows: Work['rows']): P
   }
 }
 
-/** The account's company wins, unless it is blank and the guest's is not. The loser is kept. */
+/**
+ * The account's company wins, unless it is blank and the guest's is not. The loser fills the
+ * winner's empty fields, and is kept if it still differs.
+ */
 async function mergeCompany(
   transaction: StoreTransaction,
   incoming: Company | undefined,
@@ -102,11 +106,16 @@ async function mergeCompany(
   if (hasSameContent(stored, incoming)) return;
 
   const [guest, account] = source === 'guest' ? [incoming, stored] : [stored, incoming];
-  const loser = isBlankCompany(account) && !isBlankCompany(guest) ? account : guest;
-  await keepReplacedVersion(transaction, createReplacedVersion('guest_company', 'company', loser));
-  if (loser === stored) {
-    await transaction.updateRow('company', COMPANY_ID, extractFields<'company'>(incoming));
+  const [winner, loser] =
+    isBlankCompany(account) && !isBlankCompany(guest) ? [guest, account] : [account, guest];
+  const merged = fillEmptyCompanyFields(winner, loser);
+  if (!hasSameContent(merged, loser)) {
+    await keepReplacedVersion(
+      transaction,
+      createReplacedVersion('guest_company', 'company', loser),
+    );
   }
+  await transaction.updateRow('company', COMPANY_ID, extractFields<'company'>(merged));
 }
 
 /**
@@ -137,18 +146,12 @@ export async function copyGuestWorkToAccount(
   });
 }
 
-/**
- * Pulls the account's rows, then adds them to whatever the guest store holds, in one transaction.
- * Call it before the account is deleted; `copyMediaFiles` must download the files it lacks.
- */
+/** Adds the rows in `accountStore` to whatever `guestStore` holds, in one transaction. */
 export async function copyAccountWorkToGuest(
   accountStore: LocalStore,
-  { guestStore, client, copyMediaFiles }: CopyWorkOptions,
+  guestStore: LocalStore,
 ): Promise<void> {
-  await syncStore(accountStore, client);
   const { rows, numbering } = await readWork(accountStore);
-  await copyMediaFiles();
-
   await guestStore.commit(async (transaction) => {
     await mergeCompany(transaction, rows.company[0], 'account');
     await mergeTables(transaction, rows);

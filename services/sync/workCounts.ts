@@ -5,6 +5,8 @@ import type { LocalStore } from '@/store/localStore';
 import { PENDING_UPLOADS } from '@/store/localValues';
 import type { StoreReader } from '@/store/StoreReader';
 
+import { listDraftKeys } from '../drafts';
+
 const WORK_NOUNS = {
   jobs: 'job',
   estimates: 'estimate',
@@ -14,8 +16,16 @@ const WORK_NOUNS = {
   photos: 'photo',
   company: 'company profile',
   replacedVersions: 'replaced version',
+  lineDrafts: 'unfinished estimate line',
+  jobDrafts: 'unsaved job form',
+  otherDrafts: 'unsaved form',
 } as const;
 type WorkKind = keyof typeof WORK_NOUNS;
+
+interface WorkItem {
+  kind: WorkKind;
+  id: string;
+}
 
 /** Counts items as the user sees them: an estimate is one item, however many lines it has. */
 export interface WorkCounts {
@@ -36,7 +46,24 @@ function summarizeCounts(getCount: (kind: WorkKind) => number): WorkCounts {
   };
 }
 
-function identifyItem(table: TableName, row: Row): { kind: WorkKind; id: string } {
+function summarizeItems(items: WorkItem[]): WorkCounts {
+  const idsByKind: Partial<Record<WorkKind, Set<string>>> = {};
+  for (const { kind, id } of items) (idsByKind[kind] ??= new Set()).add(id);
+  return summarizeCounts((kind) => idsByKind[kind]?.size ?? 0);
+}
+
+/** An estimate's unfinished line is stored under two draft keys, and counts once. */
+function identifyDraft(key: string): WorkItem {
+  const [formName, ownerId = ''] = key.split(':');
+  if (formName === 'line' || formName === 'unfinishedLine')
+    return { kind: 'lineDrafts', id: ownerId };
+  return {
+    kind: formName === 'job' || formName === 'newJob' ? 'jobDrafts' : 'otherDrafts',
+    id: key,
+  };
+}
+
+function identifyItem(table: TableName, row: Row): WorkItem {
   if (table in WORK_NOUNS) return { kind: table as WorkKind, id: row.id };
   if ('mediaId' in row) return { kind: 'photos', id: row.mediaId };
   const parent = getParentKey(table, row);
@@ -48,22 +75,28 @@ export async function countDirtyRows(reader: StoreReader): Promise<number> {
   return counts.reduce((total, count) => total + count, 0);
 }
 
-/** The items with a change, refused or waiting, or a file that the server does not have. */
-export function countUnsyncedWork(store: LocalStore): Promise<WorkCounts> {
-  return store.read(async (reader) => {
-    const idsByKind: Partial<Record<WorkKind, Set<string>>> = {
-      photos: new Set(await reader.getLocalValue(PENDING_UPLOADS)),
-    };
-    for (const table of TABLE_NAMES) {
-      const dirtyCount = await reader.countDirtyEntries(table);
-      if (dirtyCount === 0) continue;
-      for (const { row } of await reader.listDirtyEntries(table, dirtyCount)) {
-        const { kind, id } = identifyItem(table, row);
-        (idsByKind[kind] ??= new Set()).add(id);
-      }
+async function listUnsyncedItems(reader: StoreReader): Promise<WorkItem[]> {
+  const mediaIds = await reader.getLocalValue(PENDING_UPLOADS);
+  const items = mediaIds.map((id): WorkItem => ({ kind: 'photos', id }));
+  for (const table of TABLE_NAMES) {
+    const dirtyCount = await reader.countDirtyEntries(table);
+    if (dirtyCount === 0) continue;
+    for (const { row } of await reader.listDirtyEntries(table, dirtyCount)) {
+      items.push(identifyItem(table, row));
     }
-    return summarizeCounts((kind) => idsByKind[kind]?.size ?? 0);
-  });
+  }
+  return items;
+}
+
+/** The items with a change, refused or waiting, or a file that the server does not have. */
+export async function countUnsyncedWork(store: LocalStore): Promise<WorkCounts> {
+  return summarizeItems(await store.read(listUnsyncedItems));
+}
+
+/** What removing `store` would lose: its unsynced work, and its drafts, which never sync. */
+export async function countDeviceOnlyWork(store: LocalStore): Promise<WorkCounts> {
+  const unsyncedItems = await store.read(listUnsyncedItems);
+  return summarizeItems([...unsyncedItems, ...listDraftKeys(store).map(identifyDraft)]);
 }
 
 /** The items that the user can see in `store`. */
@@ -76,7 +109,7 @@ export function countWork(store: LocalStore): Promise<WorkCounts> {
       ...(await reader.listRows('jobPhotos')).filter((photo) => jobIds.has(photo.jobId)),
       ...(await reader.listRows('toolPhotos')).filter((photo) => toolIds.has(photo.toolId)),
     ];
-    const counts: Record<WorkKind, number> = {
+    const counts: Partial<Record<WorkKind, number>> = {
       jobs: jobIds.size,
       estimates: estimates.length,
       priceItems: (await reader.listRows('priceItems')).length,
@@ -86,6 +119,6 @@ export function countWork(store: LocalStore): Promise<WorkCounts> {
       company: (await reader.getRow('company', COMPANY_ID)) ? 1 : 0,
       replacedVersions: (await reader.listRows('replacedVersions')).length,
     };
-    return summarizeCounts((kind) => counts[kind]);
+    return summarizeCounts((kind) => counts[kind] ?? 0);
   });
 }

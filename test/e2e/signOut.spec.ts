@@ -1,6 +1,6 @@
 import { readdir } from 'node:fs/promises';
 
-import { logIn } from '@/services/api/accountApi';
+import { deleteAccount, logIn, signUp } from '@/services/api/accountApi';
 import { uploadMedia } from '@/services/api/mediaApi';
 import { createJpeg } from '@/test/support/images';
 import { buildMedia } from '@/test/support/syncFixtures';
@@ -105,7 +105,8 @@ test('a kept copy never mixes into another account, and can be removed', async (
     page,
     'Sign out',
     'Remove from this device',
-    `Remove the copy of ${account.email}`,
+    `Options for the copy of ${account.email}`,
+    'Remove copy',
   );
   await expect(page.getByRole('dialog')).toContainText('Not backed up yet: 1 job.');
   await pressButtons(page, 'Remove');
@@ -172,4 +173,54 @@ test('a wrong password neither deletes the account nor copies its work', async (
   expect(await listServerJobTitles(account)).toEqual(['Kitchen']);
   await pressButtons(page, 'Back', 'Sign out', 'Remove from this device', 'Continue as guest');
   await expect(getVisibleText(page, 'No jobs yet')).toBeVisible();
+});
+
+test('a deletion that never reaches the server leaves nothing in the guest store', async ({
+  page,
+  expectedConsoleErrors,
+}) => {
+  expectedConsoleErrors.push(FAILED_REQUEST);
+  await page.route('**/account', (route) => route.abort());
+  await pressInSettings(page, 'Delete account');
+  await submitDeletion(page, TEST_PASSWORD);
+  await expect(page.getByRole('alert')).toContainText('No connection');
+  await pressButtons(page, 'Back', 'Sign out', 'Remove from this device', 'Continue as guest');
+  await expect(getVisibleText(page, 'No jobs yet')).toBeVisible();
+});
+
+test.describe('after the account was deleted without this device knowing', () => {
+  test.beforeEach(async ({ page, expectedConsoleErrors }) => {
+    expectedConsoleErrors.push(FAILED_REQUEST);
+    await deleteAccount(account.client, { password: TEST_PASSWORD });
+    await page.reload();
+  });
+
+  test('its open copy can be moved to guest work', async ({ page }) => {
+    await pressButtons(page, 'Not now');
+    await pressInSettings(page, 'Move to guest work', 'Move');
+    await expect(getVisibleText(page, 'Moved to guest work')).toBeVisible();
+    await expect(getJobCard(page, 'Kitchen')).toContainText('$360.00');
+    expect(await hasLocalStore(page, account.accountId)).toBe(false);
+  });
+
+  test('its copy can be told from that of a new account, and uploaded to it', async ({ page }) => {
+    const { client, email } = account;
+    await signUp(client, { email, password: TEST_PASSWORD });
+    await submitSignIn(page, email);
+    await expect(getVisibleText(page, 'No jobs yet')).toBeVisible();
+    await pressInSettings(page, 'Sign out', 'Keep a copy');
+    await expect(getButton(page, /No work/)).toBeVisible();
+    await pressButtons(
+      page,
+      `Options for the copy of ${email} (1 job and 1 estimate)`,
+      'Move to guest work',
+      'Move',
+    );
+
+    await pressInSettings(page, 'Sign in');
+    await submitSignIn(page, email);
+    await pressButtons(page, 'Upload');
+    await expect(getJobCard(page, 'Kitchen')).toContainText('$360.00');
+    await syncUntilBackedUp(page);
+  });
 });

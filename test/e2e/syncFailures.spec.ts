@@ -13,6 +13,7 @@ import {
   listServerJobTitles,
   pressInSettings,
   startSignedIn,
+  submitSignIn,
   test,
 } from './support/accounts';
 import { fillFields, getButton, getField, getVisibleText, pressButtons } from './support/actions';
@@ -56,6 +57,21 @@ test('a 401 shows sign-in, which can be put off without losing work', async ({ p
   expect(await listServerJobTitles(account)).toEqual(['Kitchen', 'Porch']);
 });
 
+test('a first sign-in fails until the company and numbers can be fetched', async ({
+  page,
+  server,
+}) => {
+  const account = await createAccount(server, createEstimateSeed('Kitchen'));
+  await page.route('**/sync', (route) => route.abort());
+  await page.goto('/sign-in');
+  await submitSignIn(page, account.email);
+  await expect(page.getByRole('alert')).toContainText('No connection');
+
+  await page.unrouteAll();
+  await pressButtons(page, 'Sign in');
+  await expect(getJobCard(page, 'Kitchen')).toBeVisible();
+});
+
 test('the 5xx of a PostgreSQL outage signs nobody out, and sync retries', async ({
   page,
   startOwnServer,
@@ -94,7 +110,7 @@ test('a signed-in start does not need the sync engine, which loads on a later tr
 for (const status of [402, 403]) {
   // This server enforces no free limit, so the test supplies the response.
   test(`a limit's ${status} opens the upgrade screen once`, async ({ page, server }) => {
-    await startSignedIn(page, await createAccount(server));
+    await startSignedIn(page, await createAccount(server, createEstimateSeed('Kitchen')));
     const error = { code: 'free_limit', message: 'Too many jobs.', field: 'jobs' };
     await page.route(`${server.baseUrl}/sync`, (route) =>
       route.fulfill({ status, json: { error } }),

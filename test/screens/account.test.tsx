@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
+import { createServer } from 'node:http';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import axios from 'axios';
 import { AppState, RefreshControl } from 'react-native';
 
 import { readToken } from '@/device/token';
@@ -12,13 +14,16 @@ import { syncState } from '@/services/account/syncState';
 import { logIn, logOut, signUp } from '@/services/api/accountApi';
 import { createHttpClient } from '@/services/api/httpClient';
 import { readDraft, saveDraft } from '@/services/drafts';
+import { saveNumberSettings } from '@/services/entities/estimateNumbering';
 import { syncStore } from '@/services/sync/syncStore';
+import { selectNextSequenceNumber } from '@/store/estimateSelectors';
 import { PENDING_UPLOADS } from '@/store/localValues';
 import { buildJob } from '@/test/support/factories';
 import { setIsOnline } from '@/test/support/fakes/expo-network';
 import { keychain } from '@/test/support/fakes/expo-secure-store';
 import { resetDatabases } from '@/test/support/fakes/expo-sqlite';
 import {
+  chooseMenuItem,
   fillFields,
   getOpenStore,
   launchApp,
@@ -29,6 +34,7 @@ import {
   startAsGuest,
 } from '@/test/support/phoneApp';
 import { spawnServerProcess } from '@/test/support/serverProcess';
+import { insertNumberedEstimate } from '@/test/support/syncFixtures';
 import { createTestDatabase } from '@/test/support/testDatabase';
 import { insertRow, openTestStore } from '@/test/support/testStore';
 
@@ -144,6 +150,67 @@ test('guest work is uploaded, and unfinished typing comes along', async () => {
   expect(readDraft(getOpenStore(), 'example')).toEqual({ title: 'Half typed' });
 });
 
+describe("a new account continues the guest's numbers", () => {
+  async function createAccountFromSettings() {
+    await openTab('Settings');
+    await pressButtons('Create account');
+    await fillFields({ 'E-mail': `${randomUUID()}@example.com`, Password: PASSWORD });
+    await pressButtons('Create account');
+    await waitUntilSynced();
+  }
+
+  test('when the upload is declined', async () => {
+    await startAsGuest(async (transaction) => {
+      const job = await transaction.insertRow('jobs', buildJob());
+      await insertNumberedEstimate(transaction, job.id, { status: 'sent', sentAt: 1000 });
+    }, services);
+    await createAccountFromSettings();
+    await pressButtons('Not now');
+    await screen.findByText('You can upload it later from Settings');
+    await waitUntilSynced();
+    expect(selectNextSequenceNumber(getOpenStore().state.getState())).toBe(2);
+  });
+
+  test('when the guest only set the next number', async () => {
+    await startAsGuest(async () => {}, services);
+    await act(() => saveNumberSettings(getOpenStore(), { nextNumber: 412 }));
+    await createAccountFromSettings();
+    expect(selectNextSequenceNumber(getOpenStore().state.getState())).toBe(412);
+  });
+});
+
+test('a timeout signs nobody out', async () => {
+  await startSignedIn();
+  const expectedToken = await readToken();
+  const unresponsiveServer = createServer(() => {});
+  await new Promise((resolve) => unresponsiveServer.listen(0, '127.0.0.1', resolve));
+  const interceptorId = axios.interceptors.request.use((config) => ({ ...config, timeout: 50 }));
+  try {
+    await restartApp({ apiUrl: `http://127.0.0.1:${unresponsiveServer.address().port}` });
+    await waitFor(() => expect(syncState.getState().status.message).toMatch('took too long'));
+    await openTab('Settings');
+    expect(await screen.findByText('Signed in')).toBeOnTheScreen();
+    expect(await readToken()).toEqual(expectedToken);
+  } finally {
+    axios.interceptors.request.eject(interceptorId);
+    unresponsiveServer.close();
+  }
+});
+
+test('signing out names the drafts that removing the copy would lose', async () => {
+  await startSignedIn();
+  for (const key of ['newJob:', 'line:estimate', 'unfinishedLine:estimate']) {
+    await act(() => saveDraft(getOpenStore(), key, { title: 'Half typed' }));
+  }
+  await openTab('Settings');
+  await pressButtons('Sign out');
+  expect(
+    await screen.findByText(
+      /Not backed up yet: 1 unfinished estimate line and 1 unsaved job form\./,
+    ),
+  ).toBeOnTheScreen();
+});
+
 test('a refused token shows sign-in, which can be put off', async () => {
   await startSignedIn();
   await logOut(createClient((await readToken()).token));
@@ -171,7 +238,8 @@ test('a copy is not removed if a photo was queued after the question was asked',
   await act(() =>
     getOpenStore().commit((transaction) => transaction.setLocalValue(PENDING_UPLOADS, ['photo'])),
   );
-  await pressButtons('Remove from this device', `Remove the copy of ${account.email}`);
+  await pressButtons('Remove from this device');
+  await chooseMenuItem(`Options for the copy of ${account.email}`, 'Remove copy');
   expect(await screen.findByText(/Not backed up yet: 1 photo\./)).toBeOnTheScreen();
 });
 

@@ -129,6 +129,24 @@ describe('a guest joining an account', () => {
       expect(await tablet.listRows('company')).toMatchObject([{ name: 'Guest Tiling' }]);
     });
 
+    test("fills the empty fields of the account's, and only those", async () => {
+      const profile = { phone: '555 0100', logoId: 'logo', terms: 'Net 14' };
+      await guest.updateRow('company', 'company', { ...profile, defaultTaxPct: 2000 });
+      await phone.insertRow('company', buildCompany({ name: 'Stone', validityDays: null }));
+      await joinAccount();
+      await syncInOrder(phone, tablet);
+      expect(await tablet.listRows('company')).toMatchObject([
+        { ...profile, name: 'Stone', defaultTaxPct: 0, validityDays: null },
+      ]);
+    });
+
+    test('has nothing set aside if the filled company equals theirs', async () => {
+      await guest.updateRow('company', 'company', { logoId: 'logo' });
+      await phone.insertRow('company', buildCompany({ name: 'Guest Tiling' }));
+      await joinAccount();
+      expect(selectReplacedVersions(phone.getState())).toEqual([]);
+    });
+
     test("gets the account's filled-in one, and can restore their own", async () => {
       tablet.clock.time = 1;
       await tablet.insertRow('company', buildCompany({ name: 'Stone Tiling' }));
@@ -142,15 +160,22 @@ describe('a guest joining an account', () => {
 });
 
 describe("keeping an account's work as a guest", () => {
-  const keepWork = () => copyAccountWorkToGuest(phone.store, options);
+  const keepWork = () => copyAccountWorkToGuest(phone.store, guest.store);
 
-  test('downloads it, and adds it to work that the guest declined to upload', async () => {
+  test('adds it to work that the guest declined to upload', async () => {
     await guest.insertRow('jobs', buildJob({ title: 'Declined' }));
     await tablet.insertRow('jobs', buildJob({ title: 'From the tablet' }));
-    await tablet.sync();
+    await syncInOrder(tablet, phone);
     await keepWork();
     const titles = (await guest.listRows('jobs')).map((job) => job.title);
     expect(titles.sort()).toEqual(['Declined', 'From the tablet']);
+  });
+
+  test('duplicates nothing when it is repeated after an interruption', async () => {
+    await phone.insertRow('jobs', buildJob());
+    await keepWork();
+    await keepWork();
+    expect(await countWork(guest.store)).toEqual({ total: 1, description: '1 job' });
   });
 
   test('keeps both company profiles', async () => {
