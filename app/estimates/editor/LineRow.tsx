@@ -92,7 +92,7 @@ const useStyles = createStylesHook((palette) => ({
     justifyContent: 'flex-end',
     columnGap: space.sm,
   },
-  description: { flexGrow: 1, flexBasis: '50%' },
+  description: { flexGrow: 1, flexBasis: '60%' },
   optionalRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -55,7 +55,7 @@ const useStyles = createStylesHook((palette) => ({
     borderBottomColor: palette.divider,
     backgroundColor: palette.card,
   },
-  sectionRow: { backgroundColor: palette.tint },
+  sectionRow: { paddingRight: space.lg, backgroundColor: palette.tint },
   selector: {
     flex: 1,
     flexDirection: 'row',

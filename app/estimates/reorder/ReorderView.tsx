@@ -77,13 +77,11 @@ export function ReorderView({
       <FieldRow>
         <AppButton
           variant="tinted"
-          icon="arrow-upward"
           label="Move up"
           onPress={() => moveOneStep(selectedIndex, -1)}
         />
         <AppButton
           variant="tinted"
-          icon="arrow-downward"
           label="Move down"
           onPress={() => moveOneStep(selectedIndex, 1)}
         />
