@@ -46,7 +46,9 @@ async function tourAccount({ page, visitState, server }) {
   await visitState('delete account dialog', 'Delete account');
   await visitState('sign-out dialog', 'Cancel', 'Back', 'Sign out');
   await visitState('kept copy', 'Keep a copy');
-  await visitState('remove copy dialog', `Remove the copy of ${email}`);
+  await visitState('copy menu', /^Options for the copy/);
+  await visitState('remove copy dialog', 'Remove copy');
+  await visitState('move copy dialog', 'Cancel', /^Options for the copy/, 'Move to guest work');
   await visitState('sync paused', 'Cancel', /Open the copy/);
 }
 
