@@ -6,7 +6,7 @@ import type { Billing, BillingProduct } from '@/services/billing';
 export type PurchaseOutcome = 'succeed' | 'cancel' | 'fail';
 
 /** The setting that stands in for the store's record of a purchase. */
-export const LOCAL_PURCHASE_KEY = 'localPurchase';
+const LOCAL_PURCHASE_KEY = 'localPurchase';
 
 const PRODUCTS: BillingProduct[] = [
   { id: 'local_pro_yearly', period: 'year', displayPrice: '$79.99' },

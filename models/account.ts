@@ -3,14 +3,14 @@ import * as z from 'zod/mini';
 import { idSchema, optionalEmailSchema } from './fields';
 
 export const MIN_PASSWORD_LENGTH = 8;
-export const MAX_PASSWORD_LENGTH = 128;
+const MAX_PASSWORD_LENGTH = 128;
 export const RESET_CODE_LENGTH = 8;
 export const RESET_CODE_LIFETIME_MINUTES = 10;
 
 // Copying an address from a contact card or a signature can bring these along.
 const INVISIBLE_CHARACTERS = /[\u200B-\u200F\u202A-\u202E\u2060]/g;
 
-export const accountEmailSchema = z.pipe(
+const accountEmailSchema = z.pipe(
   z
     .string('Enter your e-mail address.')
     .check(z.overwrite((text) => text.replace(INVISIBLE_CHARACTERS, ''))),
@@ -33,14 +33,14 @@ function createPasswordSchema(minLength: number, tooShortMessage: string): z.Zod
   );
 }
 
-export const currentPasswordSchema = createPasswordSchema(1, 'Enter your password.');
-export const newPasswordSchema = createPasswordSchema(
+const currentPasswordSchema = createPasswordSchema(1, 'Enter your password.');
+const newPasswordSchema = createPasswordSchema(
   MIN_PASSWORD_LENGTH,
   `Use a password of at least ${MIN_PASSWORD_LENGTH} characters.`,
 );
 
 const RESET_CODE_MESSAGE = `Enter the ${RESET_CODE_LENGTH}-digit code from the e-mail.`;
-export const resetCodeSchema = z.string(RESET_CODE_MESSAGE).check(
+const resetCodeSchema = z.string(RESET_CODE_MESSAGE).check(
   z.overwrite((code) => code.replace(/[\s-]/g, '')),
   z.regex(new RegExp(`^\\d{${RESET_CODE_LENGTH}}$`), RESET_CODE_MESSAGE),
 );

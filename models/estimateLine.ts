@@ -13,7 +13,7 @@ import { measurementSchema } from './measurement';
 import { rowMetadataSchema } from './row';
 
 export const MAX_LINE_COUNT = 2000;
-export const MAX_DESCRIPTION_LENGTH = 2000;
+const MAX_DESCRIPTION_LENGTH = 2000;
 
 /** The fields of a line that the customer's document depends on. */
 export const lineContentSchema = z.object({

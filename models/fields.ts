@@ -22,7 +22,7 @@ const UNPAIRED_SURROGATE = /[\uD800-\uDFFF]/gu;
 const EMAIL_PATTERN = /^[^\s@,;<>]+@[^\s@,;<>.]+(\.[^\s@,;<>.]+)+$/;
 
 /** Trims `text` and removes what PostgreSQL cannot store: NUL and unpaired surrogates. */
-export function sanitizeText(text: string): string {
+function sanitizeText(text: string): string {
   return text.replaceAll('\0', '').replace(UNPAIRED_SURROGATE, '\uFFFD').trim();
 }
 

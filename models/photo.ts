@@ -13,4 +13,3 @@ export const jobPhotoSchema = z.extend(photoSchema, {
 export type JobPhoto = z.infer<typeof jobPhotoSchema>;
 
 export const toolPhotoSchema = z.extend(photoSchema, { toolId: idSchema });
-export type ToolPhoto = z.infer<typeof toolPhotoSchema>;

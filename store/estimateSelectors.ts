@@ -31,7 +31,7 @@ export function selectStatusById(state: StoreState, estimateId: string): Estimat
 }
 
 /** A deleted job hides its estimates. */
-export function selectIsEstimateVisible(state: StoreState, estimate: Estimate): boolean {
+function selectIsEstimateVisible(state: StoreState, estimate: Estimate): boolean {
   return selectRow(state, 'jobs', estimate.jobId) !== undefined;
 }
 

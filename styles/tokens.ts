@@ -4,7 +4,7 @@ export const fontFamily = { regular: 'NotoSans-Regular', semibold: 'NotoSans-Sem
 
 export const MIN_TARGET_SIZE = 44;
 export const CONTROL_HEIGHT = 48;
-export const MAX_CONTENT_WIDTH = 720;
+const MAX_CONTENT_WIDTH = 720;
 export const TABLET_MIN_WIDTH = 740;
 /** iOS scales text up to 3.57 times, at which a footer alone fills the space above the keyboard. */
 export const MAX_FONT_SCALE = 2;

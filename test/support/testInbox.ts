@@ -18,8 +18,6 @@ interface ReceivedMail {
   source: string;
 }
 
-export type TestInbox = Awaited<ReturnType<typeof startTestInbox>>;
-
 /** Starts a real SMTP server on loopback, with STARTTLS and a certificate of its own. */
 export async function startTestInbox(smtpServerOptions = {}) {
   const certificate = await generateCertificate([{ name: 'commonName', value: 'Test inbox' }], {

@@ -64,7 +64,7 @@ export async function submitSignIn(page, email, password = TEST_PASSWORD) {
   await pressButtons(page, 'Sign in');
 }
 
-export async function waitForTabs(page) {
+async function waitForTabs(page) {
   await page.getByRole('tab', { name: 'Jobs' }).waitFor();
 }
 
