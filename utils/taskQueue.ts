@@ -9,3 +9,16 @@ export function createTaskQueue(): EnqueueTask {
     return result;
   };
 }
+
+/** Each call resolves with a run of `task` that starts after it. Runs never overlap. */
+export function coalesceCalls<T>(task: () => Promise<T>): () => Promise<T> {
+  const enqueueTask = createTaskQueue();
+  let queuedRun: Promise<T> | null = null;
+  return () => {
+    queuedRun ??= enqueueTask(() => {
+      queuedRun = null;
+      return task();
+    });
+    return queuedRun;
+  };
+}

@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { MediaImage } from '@/app/photos/MediaImage';
 import { AppButton } from '@/components/buttons/AppButton';
 import { ButtonBar } from '@/components/buttons/ButtonBar';
 import { InfoRow } from '@/components/data/InfoRow';
@@ -8,12 +10,14 @@ import { ItemCard } from '@/components/data/ItemCard';
 import { ValueRow } from '@/components/data/ValueRow';
 import { Card } from '@/components/layout/Card';
 import { AppText } from '@/components/ui/AppText';
-import { useRefusedRow, useReplacedVersion } from '@/hooks/account/useSyncIssues';
+import { useRefusedFile, useRefusedRow, useReplacedVersion } from '@/hooks/account/useSyncIssues';
 import { useRow } from '@/hooks/core/useRows';
 import type { Estimate } from '@/models/estimate';
 import type { ReplacedVersion } from '@/models/replacedVersion';
+import type { RefusedFile } from '@/services/media/refusedFiles';
 import type { SyncIssueDescription } from '@/services/sync/descriptions';
 import type { RefusedRow } from '@/services/sync/syncValues';
+import { radius } from '@/styles/tokens';
 
 interface IssueCardProps {
   description: SyncIssueDescription;
@@ -41,20 +45,39 @@ export function RefusedRowCard({ refused }: { refused: RefusedRow }): ReactEleme
   );
 }
 
+export function RefusedFileCard({ file }: { file: RefusedFile }): ReactElement {
+  const { description, discardChange } = useRefusedFile(file);
+  return (
+    <IssueCard description={description}>
+      <View style={styles.thumbnail}>
+        <MediaImage mediaId={file.id} fit="cover" />
+      </View>
+      <AppButton label="Delete picture" variant="dangerLink" onPress={discardChange} />
+    </IssueCard>
+  );
+}
+
 export function ReplacedVersionCard({
   version,
 }: {
   version: ReplacedVersion;
 }): ReactElement | null {
-  const { description, restoreVersion, dismissVersion } = useReplacedVersion(version);
+  const { description, restoreField, restoreVersion, dismissVersion } = useReplacedVersion(version);
   if (!description) return null;
   return (
     <IssueCard description={description}>
-      {description.differences.map(({ label, replacedValue, currentValue }, index) => (
-        <Card key={index} tinted>
+      {description.differences.map(({ field, label, replacedValue, currentValue }) => (
+        <Card key={field} tinted>
           <AppText variant="label">{label}</AppText>
           <ValueRow label="Replaced" value={replacedValue} />
           <ValueRow label="Now" value={currentValue} />
+          {description.differences.length > 1 && (
+            <AppButton
+              label={`Restore ${label}`}
+              variant="link"
+              onPress={() => restoreField(field)}
+            />
+          )}
         </Card>
       ))}
       <ButtonBar
@@ -78,3 +101,7 @@ export function RepeatedNumberCard({ estimate }: { estimate: Estimate }): ReactE
     </ItemCard>
   );
 }
+
+const styles = StyleSheet.create({
+  thumbnail: { width: 96, height: 96, borderRadius: radius.control, overflow: 'hidden' },
+});

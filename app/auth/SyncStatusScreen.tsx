@@ -14,7 +14,12 @@ import { useSyncSummary, useUnsyncedWork } from '@/hooks/account/useSyncSummary'
 import { requestSync } from '@/services/account/backgroundSync';
 import type { SyncSummary } from '@/services/account/syncSummary';
 
-import { RefusedRowCard, RepeatedNumberCard, ReplacedVersionCard } from './SyncIssueCards';
+import {
+  RefusedFileCard,
+  RefusedRowCard,
+  RepeatedNumberCard,
+  ReplacedVersionCard,
+} from './SyncIssueCards';
 import { SyncIssueSection } from './SyncIssueSection';
 import { SyncProgressBar } from './SyncProgressBar';
 
@@ -43,7 +48,7 @@ function SummaryCard({ summary }: { summary: SyncSummary }): ReactElement {
 
 export function SyncStatusScreen({ navigation }: ScreenProps<'SyncStatus'>): ReactElement {
   const summary = useSyncSummary();
-  const { refusedRows, replacedVersions, repeatedEstimates } = useSyncIssues();
+  const { refusals, replacedVersions, repeatedEstimates } = useSyncIssues();
 
   const mainButton =
     summary.phase === 'unauthorized' ? (
@@ -70,8 +75,14 @@ export function SyncStatusScreen({ navigation }: ScreenProps<'SyncStatus'>): Rea
         )}
         <SyncIssueSection
           title="Refused"
-          items={refusedRows}
-          renderItem={(refused) => <RefusedRowCard refused={refused} />}
+          items={refusals}
+          renderItem={(refused) =>
+            'row' in refused ? (
+              <RefusedRowCard refused={refused} />
+            ) : (
+              <RefusedFileCard file={refused} />
+            )
+          }
         />
         <SyncIssueSection
           title="Replaced changes"

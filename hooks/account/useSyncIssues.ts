@@ -9,7 +9,9 @@ import { useStoreSelector } from '@/hooks/core/useStoreSelector';
 import type { Estimate } from '@/models/estimate';
 import type { ReplacedVersion } from '@/models/replacedVersion';
 import { requestSync } from '@/services/account/backgroundSync';
+import { discardRefusedFile, type RefusedFile } from '@/services/media/refusedFiles';
 import {
+  describeRefusedFile,
   describeRefusedRow,
   describeReplacedVersion,
   type ReplacedVersionDescription,
@@ -18,6 +20,7 @@ import {
 import { discardRefusedRow, selectRefusedRows } from '@/services/sync/refusedRows';
 import {
   dismissReplacedVersion,
+  restoreReplacedField,
   restoreReplacedVersion,
   selectReplacedVersions,
 } from '@/services/sync/replacedVersions';
@@ -25,27 +28,29 @@ import { LAST_SYNCED_AT, type RefusedRow } from '@/services/sync/syncValues';
 import { selectEstimatesWithRepeatedNumbers } from '@/store/estimateSelectors';
 import { selectLocalValue } from '@/store/selectors';
 
+import { useRefusedFiles } from './useRefusedFiles';
+
 interface SyncIssues {
-  refusedRows: readonly RefusedRow[];
+  refusals: (RefusedRow | RefusedFile)[];
   replacedVersions: readonly ReplacedVersion[];
   repeatedEstimates: readonly Estimate[];
   issueCount: number;
 }
 
 export function useSyncIssues(): SyncIssues {
-  const refusedRows = useStoreSelector(selectRefusedRows);
+  const refusals = [...useRefusedFiles(), ...useStoreSelector(selectRefusedRows)];
   const replacedVersions = useStoreSelector(selectReplacedVersions);
   const repeatedEstimates = useStoreSelector(useShallow(selectEstimatesWithRepeatedNumbers));
-  const issueCount = refusedRows.length + replacedVersions.length + repeatedEstimates.length;
-  return { refusedRows, replacedVersions, repeatedEstimates, issueCount };
+  const issueCount = refusals.length + replacedVersions.length + repeatedEstimates.length;
+  return { refusals, replacedVersions, repeatedEstimates, issueCount };
 }
 
-interface RefusedRowControls {
+interface RefusalControls {
   description: SyncIssueDescription;
   discardChange: () => Promise<void>;
 }
 
-export function useRefusedRow(refused: RefusedRow): RefusedRowControls {
+export function useRefusedRow(refused: RefusedRow): RefusalControls {
   const store = useLocalStore();
   const dialog = useDialog();
   const description = describeRefusedRow(store.state.getState(), refused);
@@ -67,9 +72,30 @@ export function useRefusedRow(refused: RefusedRow): RefusedRowControls {
   return { description, discardChange };
 }
 
+export function useRefusedFile(file: RefusedFile): RefusalControls {
+  const store = useLocalStore();
+  const dialog = useDialog();
+  const description = describeRefusedFile(store.state.getState(), file);
+
+  async function discardChange(): Promise<void> {
+    const isConfirmed = await dialog.askConfirmation({
+      title: 'Delete this picture?',
+      message: `${description.title} is deleted. This cannot be undone.`,
+      confirmLabel: 'Delete',
+      destructive: true,
+    });
+    if (!isConfirmed) return;
+    await discardRefusedFile(store, file);
+    await requestSync();
+  }
+
+  return { description, discardChange };
+}
+
 interface ReplacedVersionControls {
   /** Null until it has been read. */
   description: ReplacedVersionDescription | null;
+  restoreField: (field: string) => Promise<void>;
   restoreVersion: () => Promise<void>;
   dismissVersion: () => Promise<void>;
 }
@@ -86,9 +112,15 @@ export function useReplacedVersion(version: ReplacedVersion): ReplacedVersionCon
     describeReplacedVersion(store, version).then(setDescription, reportError);
   }, [store, version, lastSyncedAt, reportError]);
 
+  async function restoreField(field: string): Promise<void> {
+    await restoreReplacedField(store, version, field);
+    setDescription(await describeReplacedVersion(store, version));
+    showToast('Restored');
+  }
+
   async function restoreVersion(): Promise<void> {
     await restoreReplacedVersion(store, version);
-    showToast(description?.restoreLabel === 'Restore' ? 'Restored' : 'Deleted');
+    showToast(description?.restoreLabel === 'Delete again' ? 'Deleted' : 'Restored');
   }
 
   async function dismissVersion(): Promise<void> {
@@ -100,5 +132,5 @@ export function useReplacedVersion(version: ReplacedVersion): ReplacedVersionCon
     if (isConfirmed) await dismissReplacedVersion(store, version);
   }
 
-  return { description, restoreVersion, dismissVersion };
+  return { description, restoreField, restoreVersion, dismissVersion };
 }

@@ -1,5 +1,4 @@
 import { useStoreSelector } from '@/hooks/core/useStoreSelector';
-import { selectRefusedRows } from '@/services/sync/refusedRows';
 import { selectReplacedVersions } from '@/services/sync/replacedVersions';
 
 import { useSession } from './useSession';
@@ -14,8 +13,7 @@ interface SyncNotice {
 /** What every tab should say about sync. Null for routine syncs and for being offline. */
 export function useSyncNotice(): SyncNotice | null {
   const { account } = useSession();
-  const { phase, title, problem, isIncomplete, fraction } = useSyncSummary();
-  const refusedRows = useStoreSelector(selectRefusedRows);
+  const { phase, title, problem, isIncomplete, hasRefusals, fraction } = useSyncSummary();
   const replacedVersions = useStoreSelector(selectReplacedVersions);
 
   function createNotice(kind: SyncNotice['kind'], text: string): SyncNotice {
@@ -27,7 +25,7 @@ export function useSyncNotice(): SyncNotice | null {
   if (phase === 'storage_full' || phase === 'limit_reached') return createNotice('problem', title);
   if (isIncomplete && problem) return createNotice('problem', 'Your work is not all here yet');
   if (isIncomplete || fraction !== null) return createNotice('progress', title);
-  if (refusedRows.length > 0) return createNotice('problem', 'A change was not backed up');
+  if (hasRefusals) return createNotice('problem', 'A change was not backed up');
   if (replacedVersions.length > 0) return createNotice('problem', 'A change was replaced');
   return null;
 }

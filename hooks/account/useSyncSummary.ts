@@ -11,6 +11,7 @@ import { LAST_SYNCED_AT } from '@/services/sync/syncValues';
 import { countUnsyncedWork, type WorkCounts } from '@/services/sync/workCounts';
 import { selectLocalValue } from '@/store/selectors';
 
+import { useRefusedFiles } from './useRefusedFiles';
 import { useSession } from './useSession';
 
 export function useSyncSummary(): SyncSummary {
@@ -19,12 +20,13 @@ export function useSyncSummary(): SyncSummary {
   // Read from the store, which also knows it while no controller runs.
   const lastSyncedAt = useStoreSelector((state) => selectLocalValue(state, LAST_SYNCED_AT));
   const hasRefusedRows = useStoreSelector((state) => selectRefusedRows(state).length > 0);
+  const refusedFiles = useRefusedFiles();
   return summarizeSync({
     ...status,
     phase: token === null ? 'unauthorized' : status.phase,
     lastSyncedAt,
     isAddingGuestWork,
-    hasRefusedRows,
+    hasRefusals: hasRefusedRows || refusedFiles.length > 0,
   });
 }
 

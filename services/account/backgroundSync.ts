@@ -4,9 +4,9 @@ import type { LocalStore } from '@/store/localStore';
 
 import type { HttpClient } from '../api/httpClient';
 import type { SyncController } from '../sync/syncController';
-import { classifySyncError } from '../sync/syncStatus';
+import { classifySyncError, INITIAL_SYNC_STATUS } from '../sync/syncStatus';
 import { loadSyncEngine } from './loadSyncEngine';
-import { INITIAL_SYNC_STATUS, syncState } from './syncState';
+import { syncState } from './syncState';
 
 let syncActiveStore: (() => Promise<void>) | null = null;
 

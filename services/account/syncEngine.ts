@@ -7,6 +7,7 @@ import type { HttpClient } from '../api/httpClient';
 import { copyDrafts } from '../drafts';
 import { downloadAllMedia } from '../media/downloads';
 import { createMediaStep } from '../media/mediaStep';
+import { createPhotoPrefetch } from '../media/photoPrefetch';
 import { copyAccountWorkToGuest, copyGuestWorkToAccount } from '../sync/copyWork';
 import { createSyncController, type SyncController } from '../sync/syncController';
 import { syncStore } from '../sync/syncStore';
@@ -14,7 +15,12 @@ import { syncStore } from '../sync/syncStore';
 export { pullCompanyAndNumbering } from '../sync/syncStore';
 
 export function createAccountSyncController(store: LocalStore, client: HttpClient): SyncController {
-  return createSyncController(store, client, createMediaStep(store, client));
+  return createSyncController(
+    store,
+    client,
+    createMediaStep(store, client),
+    createPhotoPrefetch(store, client),
+  );
 }
 
 export async function downloadAccount(store: LocalStore, client: HttpClient): Promise<void> {

@@ -1,14 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import { createOutcome, type SyncStatus } from '../sync/syncStatus';
-
-export const INITIAL_SYNC_STATUS: SyncStatus = {
-  ...createOutcome('idle'),
-  lastSyncedAt: null,
-  waitingRowCount: 0,
-  waitingUploadCount: 0,
-  progress: null,
-};
+import { INITIAL_SYNC_STATUS, type SyncStatus } from '../sync/syncStatus';
 
 interface SyncState {
   /** Mirrors the session's controller, so that screens need not load the sync engine. */

@@ -4,7 +4,7 @@ import type { SyncPhase, SyncStatus } from '../sync/syncStatus';
 
 interface SyncFacts extends SyncStatus {
   isAddingGuestWork: boolean;
-  hasRefusedRows: boolean;
+  hasRefusals: boolean;
 }
 
 export interface SyncSummary {
@@ -14,6 +14,7 @@ export interface SyncSummary {
   problem: string | null;
   lastSyncText: string;
   isBackedUp: boolean;
+  hasRefusals: boolean;
   /** True while the lists may lack work that the user expects to see. */
   isIncomplete: boolean;
   /** From 0 to 1, during a sync of more than one page. */
@@ -31,7 +32,7 @@ const PROBLEM_TITLES: Partial<Record<SyncPhase, string>> = {
 function checkIsBackedUp(facts: SyncFacts): boolean {
   const waitingCount = facts.waitingRowCount + facts.waitingUploadCount;
   const hasSynced = facts.phase === 'idle' && facts.lastSyncedAt !== null;
-  return hasSynced && waitingCount === 0 && !facts.hasRefusedRows;
+  return hasSynced && waitingCount === 0 && !facts.hasRefusals;
 }
 
 function getTitle(facts: SyncFacts): string {
@@ -41,7 +42,7 @@ function getTitle(facts: SyncFacts): string {
   if (facts.progress) return 'Restoring your work';
   if (facts.isAddingGuestWork) return 'Adding your guest work';
   if (facts.phase === 'syncing' || facts.lastSyncedAt === null) return 'Syncing';
-  if (facts.hasRefusedRows) return 'Some changes were refused';
+  if (facts.hasRefusals) return 'Some changes were refused';
   return checkIsBackedUp(facts) ? 'Everything is backed up' : 'Waiting to sync';
 }
 
@@ -60,6 +61,7 @@ export function summarizeSync(facts: SyncFacts): SyncSummary {
     lastSyncText:
       lastSyncedAt === null ? 'Not yet' : getDeviceLocale().formatDateTime(lastSyncedAt),
     isBackedUp: checkIsBackedUp(facts),
+    hasRefusals: facts.hasRefusals,
     isIncomplete: lastSyncedAt === null || isAddingGuestWork,
     fraction: progress?.fraction ?? null,
   };

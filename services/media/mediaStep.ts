@@ -6,6 +6,7 @@ import type { HttpClient } from '../api/httpClient';
 import type { MediaStep } from '../sync/syncController';
 import { downloadMissingFile, mediaConnectionState, type MediaConnection } from './downloads';
 import { UNCHECKED_MEDIA } from './pulledMedia';
+import { findPhoto } from './refusedFiles';
 import { enqueueAllUploads, uploadPendingFiles } from './uploads';
 
 /** Like Promise.all, but waits for every task before it throws, so that none outlives the cycle. */
@@ -34,13 +35,21 @@ async function checkPulledMedia(connection: MediaConnection): Promise<void> {
   );
 }
 
-/** Each cycle uploads the queue and downloads logos. Photos are downloaded when they are shown. */
+/** Each file cycle uploads the queue and downloads logos. A refused file is tried only once. */
 export function createMediaStep(store: LocalStore, client: HttpClient): MediaStep {
-  const rejectedIds = new Set<string>();
-  return async ({ wasServerRestored, signal }) => {
+  const refusedIds: string[] = [];
+  return async ({ wasServerRestored, signal, onFileRefused }) => {
+    async function reportRefusal(id: string, reason: string): Promise<void> {
+      onFileRefused({ id, reason, photo: await store.read((reader) => findPhoto(reader, id)) });
+      refusedIds.push(id);
+    }
+
     const connection = { store, client, signal };
     mediaConnectionState.setState({ connection });
     if (wasServerRestored) await enqueueAllUploads(store);
-    await waitForAll([uploadPendingFiles(connection, rejectedIds), checkPulledMedia(connection)]);
+    await waitForAll([
+      uploadPendingFiles(connection, refusedIds, reportRefusal),
+      checkPulledMedia(connection),
+    ]);
   };
 }

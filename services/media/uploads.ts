@@ -9,7 +9,7 @@ import { RequestError } from '../api/requestError';
 import type { MediaConnection } from './downloads';
 
 /** After this many server errors in one cycle, the fault is taken to be the server's. */
-const MAX_SERVER_ERROR_COUNT = 3;
+export const MAX_SERVER_ERROR_COUNT = 3;
 /** The server will give the same answer for this file every time. */
 const FILE_REJECTION_CODES = ['invalid_request', 'too_large', 'unsupported_media'];
 
@@ -51,24 +51,25 @@ async function uploadFile(connection: MediaConnection, mediaId: string): Promise
 
 /**
  * Uploads the queue in order. A file that fails stays queued, behind the others. One that the
- * server rejects is added to `rejectedIds` and skipped from then on; any other failure is thrown.
+ * server rejects is passed to `onRefused`; any other failure is thrown.
  */
 export async function uploadPendingFiles(
   connection: MediaConnection,
-  rejectedIds: Set<string>,
+  skippedIds: string[],
+  onRefused: (mediaId: string, reason: string) => Promise<void>,
 ): Promise<void> {
   const { store, signal } = connection;
   const serverErrors: RequestError[] = [];
   for (const mediaId of selectLocalValue(store.state.getState(), PENDING_UPLOADS)) {
     if (signal?.aborted || serverErrors.length === MAX_SERVER_ERROR_COUNT) break;
-    if (rejectedIds.has(mediaId)) continue;
+    if (skippedIds.includes(mediaId)) continue;
     try {
       await uploadFile(connection, mediaId);
     } catch (error) {
       if (signal?.aborted) return;
       await moveToEndOfQueue(store, mediaId);
       if (!(error instanceof RequestError)) throw error;
-      if (FILE_REJECTION_CODES.includes(error.code ?? '')) rejectedIds.add(mediaId);
+      if (FILE_REJECTION_CODES.includes(error.code ?? '')) await onRefused(mediaId, error.message);
       else if (error.kind === 'server') serverErrors.push(error);
       else throw error;
     }

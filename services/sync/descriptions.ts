@@ -6,6 +6,7 @@ import type { LocalStore } from '@/store/localStore';
 import { selectCompany } from '@/store/selectors';
 import type { StoreState } from '@/store/state';
 
+import type { RefusedFile } from '../media/refusedFiles';
 import { formatFieldValue, getFieldLabel } from './fieldLabels';
 import type { RefusedRow } from './syncValues';
 
@@ -29,6 +30,7 @@ const TABLE_LABELS: Record<TableName, string> = {
 };
 
 interface FieldDifference {
+  field: string;
   label: string;
   replacedValue: string;
   currentValue: string;
@@ -43,7 +45,7 @@ export interface SyncIssueDescription {
 export interface ReplacedVersionDescription extends SyncIssueDescription {
   /** What restoring would change. */
   differences: FieldDifference[];
-  restoreLabel: 'Restore' | 'Delete again';
+  restoreLabel: 'Restore' | 'Restore all' | 'Delete again';
 }
 
 function getRowName(row: Row): string {
@@ -94,6 +96,7 @@ function listDifferences(
       formatField(current, field),
     ];
     return {
+      field,
       label,
       replacedValue,
       currentValue: currentValue === replacedValue ? 'Changed' : currentValue,
@@ -126,11 +129,13 @@ export async function describeReplacedVersion(
   const state = store.state.getState();
   const isEdit = version.cause !== 'hidden_children';
   const isLostDeletion = isEdit && row.deleted && !current.deleted;
+  const differences = isEdit && !isLostDeletion ? listDifferences(state, table, row, current) : [];
+  const restoreLabel = differences.length > 1 ? 'Restore all' : 'Restore';
   return {
     title: describeRow(state, table, row),
     explanation: explainReplacement(version, current),
-    differences: isEdit && !isLostDeletion ? listDifferences(state, table, row, current) : [],
-    restoreLabel: isLostDeletion ? 'Delete again' : 'Restore',
+    differences,
+    restoreLabel: isLostDeletion ? 'Delete again' : restoreLabel,
   };
 }
 
@@ -147,5 +152,15 @@ export function describeRefusedRow(state: StoreState, refused: RefusedRow): Sync
   return {
     title: describeRow(state, refused.table, refused.row),
     explanation: `Saved on this device only. ${explainRefusal(refused)}`,
+  };
+}
+
+export function describeRefusedFile(
+  state: StoreState,
+  { photo, reason }: RefusedFile,
+): SyncIssueDescription {
+  return {
+    title: photo ? describeRow(state, photo.group.table, photo.row) : 'Company logo',
+    explanation: `Saved on this device only. ${reason}`,
   };
 }

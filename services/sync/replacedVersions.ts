@@ -2,7 +2,8 @@ import type { EditableRow, ReplacedVersion } from '@/models/replacedVersion';
 import type { Row, TableName } from '@/models/tables';
 import type { Tool } from '@/models/tool';
 import { UserError } from '@/models/userError';
-import { extractFields } from '@/rules/merge';
+import { pickFieldGroup } from '@/rules/fieldGroups';
+import { extractFields, listDifferingFields } from '@/rules/merge';
 import { explainDeletionRefusal } from '@/rules/toolStatus';
 import { getParentKey } from '@/store/childrenDigest';
 import { getAffectedEstimateId } from '@/store/estimateSummary';
@@ -14,6 +15,7 @@ import type { StoreTransaction } from '@/store/StoreTransaction';
 import { memoizeByIdentity } from '@/utils/memoize';
 
 import { changeToolStatus, releaseJobTools, type ToolStatusChange } from '../entities/toolStatus';
+import { getFieldLabel } from './fieldLabels';
 
 const STILL_DOWNLOADING_MESSAGE = 'This item is still downloading. Try again after the sync.';
 
@@ -100,17 +102,43 @@ async function repeatDeletion(transaction: StoreTransaction, current: EditableRo
   await transaction.deleteRow(table, row.id);
 }
 
+async function readCurrentRow(transaction: StoreTransaction, loser: EditableRow): Promise<Row> {
+  const row = await transaction.getRow(loser.table, loser.row.id);
+  const estimateId = getAffectedEstimateId(loser.table, loser.row);
+  const incomplete = await transaction.getLocalValue(INCOMPLETE_ESTIMATES);
+  if (!row || (estimateId !== null && incomplete[estimateId])) {
+    throw new UserError(STILL_DOWNLOADING_MESSAGE);
+  }
+  return row;
+}
+
+/** Applies one field of `version` as a new edit. It stays listed while other fields differ. */
+export function restoreReplacedField(
+  store: LocalStore,
+  version: ReplacedVersion,
+  field: string,
+): Promise<void> {
+  return store.commit(async (transaction) => {
+    const { loser } = version;
+    const row = {
+      ...(await readCurrentRow(transaction, loser)),
+      ...pickFieldGroup(loser.row, field),
+    };
+    await restoreFields(transaction, { table: loser.table, row } as EditableRow);
+
+    const remainingFields = listDifferingFields(
+      loser.row,
+      await readCurrentRow(transaction, loser),
+    );
+    if (!remainingFields.some(getFieldLabel)) await deleteEntry(transaction, version);
+  });
+}
+
 /** Applies `version` as a new edit, undeletes the rows above it, and removes it from the list. */
 export function restoreReplacedVersion(store: LocalStore, version: ReplacedVersion): Promise<void> {
   return store.commit(async (transaction) => {
     const { cause, loser } = version;
-    const row = await transaction.getRow(loser.table, loser.row.id);
-    const estimateId = getAffectedEstimateId(loser.table, loser.row);
-    const incomplete = await transaction.getLocalValue(INCOMPLETE_ESTIMATES);
-    if (!row || (estimateId !== null && incomplete[estimateId])) {
-      throw new UserError(STILL_DOWNLOADING_MESSAGE);
-    }
-
+    const row = await readCurrentRow(transaction, loser);
     // If the winner has not been pulled yet, restoring changes no field, but must still be an edit.
     await transaction.restampRow(loser.table, row);
     const current = { table: loser.table, row } as EditableRow;

@@ -1,17 +1,21 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { MAX_PAGE_ROWS } from '@/models/sync';
+import { TABLE_NAMES, type TableName } from '@/models/tables';
 import type { LocalStore } from '@/store/localStore';
 import { PENDING_UPLOADS } from '@/store/localValues';
 import { selectLocalValue } from '@/store/selectors';
-import { createTaskQueue } from '@/utils/taskQueue';
+import { coalesceCalls } from '@/utils/taskQueue';
 
 import type { HttpClient } from '../api/httpClient';
 import { RequestError } from '../api/requestError';
+import type { RefusedFile } from '../media/refusedFiles';
+import type { Exchange } from './applyPage';
 import { readBackoff, writeBackoff, type Backoff } from './syncSettings';
 import {
   classifySyncError,
   createOutcome,
+  INITIAL_SYNC_STATUS,
   STORAGE_FULL_MESSAGE,
   type SyncOutcome,
   type SyncStatus,
@@ -27,11 +31,19 @@ const MAX_RETRY_DELAY_MS = 300_000;
 const PAGE_SIZE_AFTER_TIMEOUT = 50;
 
 /**
- * Uploads waiting files, after the rows of each cycle. If it rejects, the cycle fails and is
- * retried. `wasServerRestored` stays true until a call with it set has resolved.
+ * Uploads waiting files. If it rejects, it is retried with a backoff of its own.
+ * `wasServerRestored` stays true until a call with it set has resolved.
  */
 export type MediaStep = (context: {
   wasServerRestored: boolean;
+  signal: AbortSignal;
+  onFileRefused: (file: RefusedFile) => void;
+}) => Promise<void>;
+
+/** Started after each row sync. Nothing waits for it, so it must not reject. */
+export type PrefetchStep = (context: {
+  /** The tables with rows pushed or pulled since the previous call. */
+  changedTables: TableName[];
   signal: AbortSignal;
 }) => Promise<void>;
 
@@ -41,7 +53,7 @@ export interface SyncController {
   start(): Promise<void>;
   /** Final: a reply in flight is dropped, and the store may be closed at once. */
   stop(): void;
-  /** Runs a cycle that starts after this call, ignoring backoff. Failures go to the status. */
+  /** Syncs rows and then files, ignoring backoff. Failures go to the status. */
   requestSync(): Promise<SyncStatus>;
 }
 
@@ -51,35 +63,59 @@ function calculateRetryDelay({ failureCount, failedAt }: Backoff): number {
   return Math.min(delay, Math.max(0, failedAt + delay - Date.now()));
 }
 
-/** Creates the scheduler of one account's store. A new token needs a new controller. */
+function extendBackoff(backoff: Backoff | null): Backoff {
+  return { failureCount: (backoff?.failureCount ?? 0) + 1, failedAt: Date.now() };
+}
+
+/**
+ * Creates the scheduler of one account's store. A new token needs a new controller. Rows and files
+ * have separate cycles, so that a slow or failing upload never delays an edit.
+ */
 export function createSyncController(
   store: LocalStore,
   client: HttpClient,
   syncMedia: MediaStep,
+  prefetchMedia?: PrefetchStep,
 ): SyncController {
   const status = createStore<SyncStatus>(() => ({
-    ...createOutcome('idle'),
+    ...INITIAL_SYNC_STATUS,
     lastSyncedAt: selectLocalValue(store.state.getState(), LAST_SYNCED_AT),
-    waitingRowCount: 0,
-    waitingUploadCount: 0,
-    progress: null,
   }));
   const abortController = new AbortController();
   const { signal } = abortController;
-  const enqueueTask = createTaskQueue();
-  let queuedCycle: Promise<SyncStatus> | null = null;
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  let backoff: Backoff | null = null;
+  const requestRowCycle = coalesceCalls(runRowCycle);
+  const requestFileCycle = coalesceCalls(runFileCycle);
+  const outcomes = { rows: createOutcome('idle'), files: createOutcome('idle') };
+  const changedTables = new Set<TableName>();
+  let rowTimer: ReturnType<typeof setTimeout> | undefined;
+  let fileTimer: ReturnType<typeof setTimeout> | undefined;
+  let rowBackoff: Backoff | null = null;
+  let fileBackoff: Backoff | null = null;
   let pageSize = MAX_PAGE_ROWS;
   let unsubscribeFromEdits: (() => void) | undefined;
 
-  function scheduleSync(delayMs: number): void {
-    clearTimeout(timer);
-    if (!signal.aborted) timer = setTimeout(requestSync, delayMs);
+  function scheduleRowCycle(delayMs: number): void {
+    clearTimeout(rowTimer);
+    if (signal.aborted) return;
+    rowTimer = setTimeout(
+      () => runCycles({ includeFiles: outcomes.files.phase !== 'failed' }),
+      delayMs,
+    );
+  }
+
+  /** The status shows the outcome of the files only while the rows are idle. */
+  function setOutcome(cycle: keyof typeof outcomes, outcome: SyncOutcome): void {
+    outcomes[cycle] = outcome;
+    if (signal.aborted) return;
+    status.setState(outcomes.rows.phase === 'idle' ? outcomes.files : outcomes.rows);
+  }
+
+  function isPaused(): boolean {
+    return signal.aborted || Object.values(outcomes).some(({ phase }) => phase === 'unauthorized');
   }
 
   function reportError(error: unknown): void {
-    if (!signal.aborted) status.setState({ ...classifySyncError(error), progress: null });
+    setOutcome('rows', classifySyncError(error));
   }
 
   async function refreshCounts(): Promise<void> {
@@ -95,90 +131,119 @@ export function createSyncController(
     status.setState(counts);
   }
 
-  async function syncRows(): Promise<void> {
+  function recordChangedTables({ sent, reply }: Exchange): void {
+    for (const table of TABLE_NAMES) {
+      if (sent.rows[table] || reply.rows[table]) changedTables.add(table);
+    }
+  }
+
+  async function syncRows(): Promise<SyncOutcome> {
     await syncStore(store, client, {
       pageSize,
       signal,
+      onExchange: recordChangedTables,
       onProgress: (progress) => status.setState({ progress }),
-    });
-    status.setState({ progress: null });
+    }).finally(() => status.setState({ progress: null }));
     await refreshCounts();
-  }
-
-  async function syncFiles(): Promise<void> {
-    if (signal.aborted) return;
-    const wasServerRestored = selectLocalValue(store.state.getState(), WAS_SERVER_RESTORED);
-    await syncMedia({ wasServerRestored, signal });
-    if (wasServerRestored && !signal.aborted) {
-      await store.commit((transaction) => transaction.clearLocalValue(WAS_SERVER_RESTORED));
-    }
-  }
-
-  async function syncRowsAndFiles(): Promise<SyncOutcome> {
-    await syncRows();
-    try {
-      await syncFiles();
-    } finally {
-      // Repairs and finished uploads dirty rows, also when a later upload fails.
-      await refreshCounts();
-      if (status.getState().waitingRowCount > 0) await syncRows();
-    }
     const refusedRows = selectLocalValue(store.state.getState(), REFUSED_ROWS);
     return refusedRows.some((refused) => refused.reason === 'storage_full')
       ? createOutcome('storage_full', STORAGE_FULL_MESSAGE)
       : createOutcome('idle');
   }
 
-  async function runCycle(): Promise<void> {
-    if (signal.aborted || status.getState().phase === 'unauthorized') return;
-    clearTimeout(timer);
-    status.setState(createOutcome('syncing'));
+  async function syncFiles(): Promise<void> {
+    const wasServerRestored = selectLocalValue(store.state.getState(), WAS_SERVER_RESTORED);
+    await syncMedia({
+      wasServerRestored,
+      signal,
+      onFileRefused: (file) =>
+        status.setState(({ refusedFiles }) => ({ refusedFiles: [...refusedFiles, file] })),
+    }).finally(refreshCounts);
+    if (wasServerRestored && !signal.aborted) {
+      await store.commit((transaction) => transaction.clearLocalValue(WAS_SERVER_RESTORED));
+    }
+  }
+
+  /** Resolves to whether the rows were synced. */
+  async function runRowCycle(): Promise<boolean> {
+    if (isPaused()) return false;
+    setOutcome('rows', createOutcome('syncing'));
+    let outcome: SyncOutcome;
     try {
-      status.setState(await syncRowsAndFiles());
-      backoff = null;
+      outcome = await syncRows();
+      rowBackoff = null;
       pageSize = MAX_PAGE_ROWS;
+      void prefetchMedia?.({ changedTables: [...changedTables], signal });
+      changedTables.clear();
     } catch (error) {
-      reportError(error);
-      if (status.getState().phase === 'unauthorized') return;
+      outcome = classifySyncError(error);
+      if (outcome.phase === 'unauthorized') throw error;
       if (error instanceof RequestError && error.kind === 'timeout') {
         pageSize = PAGE_SIZE_AFTER_TIMEOUT;
       }
-      backoff = { failureCount: (backoff?.failureCount ?? 0) + 1, failedAt: Date.now() };
-      scheduleSync(calculateRetryDelay(backoff));
+      rowBackoff = extendBackoff(rowBackoff);
     }
     // The connection may be back by the next launch, so being offline leaves no backoff for it.
-    const isOffline = status.getState().phase === 'offline';
-    if (!signal.aborted) await writeBackoff(store.id, isOffline ? null : backoff);
+    const storedBackoff = outcome.phase === 'offline' ? null : rowBackoff;
+    if (rowBackoff) scheduleRowCycle(calculateRetryDelay(rowBackoff));
+    if (!signal.aborted) await writeBackoff(store.id, storedBackoff);
+    setOutcome('rows', outcome);
+    return rowBackoff === null;
   }
 
-  function requestSync(): Promise<SyncStatus> {
-    queuedCycle ??= enqueueTask(async () => {
-      queuedCycle = null;
-      await runCycle().catch(reportError);
-      return status.getState();
-    });
-    return queuedCycle;
+  async function runFileCycle(): Promise<void> {
+    if (isPaused()) return;
+    clearTimeout(fileTimer);
+    setOutcome('files', createOutcome('syncing'));
+    try {
+      await syncFiles();
+      fileBackoff = null;
+      setOutcome('files', createOutcome('idle'));
+    } catch (error) {
+      fileBackoff = extendBackoff(fileBackoff);
+      setOutcome('files', classifySyncError(error));
+      if (!isPaused()) fileTimer = setTimeout(requestFileCycle, calculateRetryDelay(fileBackoff));
+    }
+  }
+
+  async function runCycles({ includeFiles }: { includeFiles: boolean }): Promise<void> {
+    clearTimeout(rowTimer);
+    rowTimer = undefined;
+    try {
+      if (!(await requestRowCycle())) return;
+      if (includeFiles) await requestFileCycle();
+      // Repairs and finished uploads dirty rows, also when a later upload fails.
+      if (status.getState().waitingRowCount > 0 && !rowBackoff) await requestRowCycle();
+    } catch (error) {
+      reportError(error);
+    }
   }
 
   function handleEdit(): void {
     refreshCounts().catch(reportError);
     // Edits do not cut short the backoff from a server that is failing or out of reach.
-    const { phase } = status.getState();
-    if (phase !== 'failed' && phase !== 'offline') scheduleSync(EDIT_DEBOUNCE_MS);
+    if (outcomes.rows.phase === 'failed' || outcomes.rows.phase === 'offline') return;
+    // Each finished upload is an edit, so a long queue would keep restarting the debounce.
+    if (outcomes.files.phase === 'syncing' && rowTimer !== undefined) return;
+    scheduleRowCycle(EDIT_DEBOUNCE_MS);
   }
 
   return {
     status,
-    requestSync,
+    async requestSync() {
+      await runCycles({ includeFiles: true });
+      return status.getState();
+    },
     async start() {
       unsubscribeFromEdits ??= store.subscribeToEdits(handleEdit);
-      backoff = await readBackoff(store.id);
-      scheduleSync(backoff ? calculateRetryDelay(backoff) : 0);
+      rowBackoff = await readBackoff(store.id);
+      scheduleRowCycle(rowBackoff ? calculateRetryDelay(rowBackoff) : 0);
       await refreshCounts();
     },
     stop() {
       abortController.abort();
-      clearTimeout(timer);
+      clearTimeout(rowTimer);
+      clearTimeout(fileTimer);
       unsubscribeFromEdits?.();
     },
   };

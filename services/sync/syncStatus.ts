@@ -3,6 +3,7 @@ import { UserError } from '@/models/userError';
 import { FREE_LIMITS, type LimitName } from '@/rules/limits';
 
 import { RequestError } from '../api/requestError';
+import type { RefusedFile } from '../media/refusedFiles';
 import type { SyncProgress } from './syncStore';
 
 export const STORAGE_FULL_MESSAGE =
@@ -30,6 +31,8 @@ export interface SyncStatus extends SyncOutcome {
   /** Dirty rows, not counting refused ones. */
   waitingRowCount: number;
   waitingUploadCount: number;
+  /** Since the controller started. It includes files that the user has deleted since. */
+  refusedFiles: RefusedFile[];
   /** Set during a sync of more than one page. */
   progress: SyncProgress | null;
 }
@@ -37,6 +40,15 @@ export interface SyncStatus extends SyncOutcome {
 export function createOutcome(phase: SyncPhase, message: string | null = null): SyncOutcome {
   return { phase, message, limit: null };
 }
+
+export const INITIAL_SYNC_STATUS: SyncStatus = {
+  ...createOutcome('idle'),
+  lastSyncedAt: null,
+  waitingRowCount: 0,
+  waitingUploadCount: 0,
+  refusedFiles: [],
+  progress: null,
+};
 
 export function classifySyncError(error: unknown): SyncOutcome {
   if (!(error instanceof RequestError)) {

@@ -37,6 +37,8 @@ interface SyncOptions {
   pageSize?: number;
   /** Once it is aborted, no request is sent and no reply is applied. */
   signal?: AbortSignal;
+  /** Called after each page. */
+  onExchange?: (exchange: Exchange) => void;
   /** Called after each page but the last. */
   onProgress?: (progress: SyncProgress) => void;
 }
@@ -164,6 +166,7 @@ export async function syncStore(
   while (!options.signal?.aborted) {
     const exchange = await exchangePage(store, client, options, refusals);
     if (!exchange) continue;
+    options.onExchange?.(exchange);
     if (isLastExchange(exchange)) return;
     refusals.push(...exchange.sent.refusals, ...exchange.reply.refusals);
     sentRowCount += countRows(exchange.sent.rows);

@@ -2,7 +2,7 @@ import { createSidewaysJpeg, UPRIGHT_PHOTO } from '@/test/support/images';
 import { createTestAccount, TEST_PASSWORD } from '@/test/support/testServer';
 import { insertTool } from '@/test/support/toolFixtures';
 
-import { fillFields, getButton, openTab, pressButtons } from './support/actions';
+import { fillFields, getButton, getVisibleText, openTab, pressButtons } from './support/actions';
 import { expect, test } from './support/fixtures';
 import { describeShownImage, pickFile } from './support/photos';
 import { startWithData } from './support/seed';
@@ -13,13 +13,7 @@ async function signIn(page, email) {
   await pressButtons(page, 'Sign in');
 }
 
-test("a guest's photo is pending until it is uploaded, then shows on a second device", async ({
-  page,
-  browser,
-  server,
-  expectedConsoleErrors,
-}) => {
-  const { email } = await createTestAccount(server);
+async function startWithToolPhoto(page) {
   await startWithData(page, insertTool);
   await openTab(page, 'Tools');
   await pickFile(
@@ -28,6 +22,16 @@ test("a guest's photo is pending until it is uploaded, then shows on a second de
     await createSidewaysJpeg(),
   );
   await expect(getButton(page, 'Photo 1 of 1')).toBeVisible();
+}
+
+test("a guest's photo is pending until it is uploaded, then shows on a second device", async ({
+  page,
+  browser,
+  server,
+  expectedConsoleErrors,
+}) => {
+  const { email } = await createTestAccount(server);
+  await startWithToolPhoto(page);
 
   expectedConsoleErrors.push(/503/);
   await page.route('**/media', (route) => route.fulfill({ status: 503 }));
@@ -45,4 +49,23 @@ test("a guest's photo is pending until it is uploaded, then shows on a second de
   await openTab(tablet, 'Tools');
   expect(await describeShownImage(getButton(tablet, /^Tile saw/))).toEqual(UPRIGHT_PHOTO);
   await tablet.close();
+});
+
+test('a photo that the server refuses is listed with the reason, and can be deleted', async ({
+  page,
+  server,
+  expectedConsoleErrors,
+}) => {
+  // The app converts every picture before it uploads it, so the test supplies the refusal.
+  const error = { code: 'too_large', message: 'The picture is larger than 10 MB.' };
+  expectedConsoleErrors.push(/413/);
+  await page.route('**/media', (route) => route.fulfill({ status: 413, json: { error } }));
+  await startWithToolPhoto(page);
+  await signIn(page, (await createTestAccount(server)).email);
+  await pressButtons(page, 'Upload', 'A change was not backed up');
+  await expect(getVisibleText(page, 'Photo of Tile saw')).toBeVisible();
+  await expect(getVisibleText(page, /larger than 10 MB/)).toBeVisible();
+
+  await pressButtons(page, 'Delete picture', 'Delete');
+  await expect(getVisibleText(page, 'Everything is backed up')).toBeVisible();
 });

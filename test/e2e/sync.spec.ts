@@ -2,6 +2,7 @@ import { MAX_PAGE_ROWS } from '@/models/sync';
 import { buildEstimate, buildJob, buildLine } from '@/test/support/factories';
 import { createTransparentPng } from '@/test/support/images';
 import { createTestAccount } from '@/test/support/testServer';
+import { openDevice, syncInOrder } from '@/test/support/syncDevices';
 
 import {
   createAccount,
@@ -146,6 +147,36 @@ test('an edit that another device replaced is announced and can be restored', as
   await syncUntilBackedUp(page);
   await device.sync();
   expect(await device.getRow('estimateLines', line.id)).toMatchObject({ unitPrice: 5000 });
+});
+
+test("a replaced note is restored without undoing the other device's stage", async ({
+  page,
+  server,
+}) => {
+  const { email, client, device, seeded } = await createAccount(
+    server,
+    createEstimateSeed('Kitchen'),
+  );
+  const offlinePhone = await openDevice(client, 'phone');
+  await offlinePhone.sync();
+  await offlinePhone.updateRow('jobs', seeded.jobId, { notes: 'Gate code 4471' });
+  await device.updateRow('jobs', seeded.jobId, { stage: 'planned' });
+  await syncInOrder(device, offlinePhone);
+
+  await startSignedIn(page, { email });
+  await pressButtons(
+    page,
+    'A change was replaced',
+    'Restore Notes',
+    'Dismiss',
+    'Keep as is',
+    'Back',
+  );
+  await syncUntilBackedUp(page);
+  await device.sync();
+  expect(await device.listRows('jobs')).toMatchObject([
+    { notes: 'Gate code 4471', stage: 'planned' },
+  ]);
 });
 
 test('a long restore shows its progress and leaves the app usable', async ({ page, server }) => {

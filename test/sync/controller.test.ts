@@ -142,6 +142,28 @@ describe('with a failing server', () => {
 });
 
 describe('the media step', () => {
+  async function insertJobAndWaitForPush() {
+    await phone.insertRow('jobs', buildJob());
+    await waitUntil(async () => (await phone.countDirtyRows()) === 0);
+    await tablet.sync();
+  }
+
+  test('does not hold up an edit with its backoff', async () => {
+    const syncMedia = jest.fn().mockRejectedValue(new RequestError('server', 503));
+    await createController(client, syncMedia).start();
+    for (let count = 0; count < 9; count += 1) await controller.requestSync();
+    await insertJobAndWaitForPush();
+    expect(await tablet.listRows('jobs')).toHaveLength(1);
+  });
+
+  test('does not hold up an edit while it runs', async () => {
+    const syncMedia = jest.fn(() => new Promise(() => {}));
+    await createController(client, syncMedia).start();
+    await waitUntil(() => syncMedia.mock.calls.length > 0);
+    await insertJobAndWaitForPush();
+    expect(await tablet.listRows('jobs')).toHaveLength(1);
+  });
+
   test('has its remote keys pushed in the same cycle, even if it then fails', async () => {
     const media = await phone.insertRow('media', buildMedia());
     await createController(client, async () => {
@@ -157,7 +179,7 @@ describe('the media step', () => {
     await phone.insertRow('jobs', buildJob());
     await phone.sync();
     await restoreBackup();
-    const syncMedia = jest.fn().mockRejectedValueOnce(new RequestError('network'));
+    const syncMedia = jest.fn(async () => {}).mockRejectedValueOnce(new RequestError('network'));
     createController(client, syncMedia);
     for (let count = 0; count < 3; count += 1) await controller.requestSync();
     expect(syncMedia.mock.calls.map(([context]) => context.wasServerRestored)).toEqual([

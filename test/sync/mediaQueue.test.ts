@@ -6,7 +6,9 @@ import { createHttpClient } from '@/services/api/httpClient';
 import { downloadAllMedia, ensureMediaFile } from '@/services/media/downloads';
 import { addLogo } from '@/services/media/logo';
 import { createMediaStep } from '@/services/media/mediaStep';
+import { createPhotoPrefetch } from '@/services/media/photoPrefetch';
 import { addPhoto, deletePhoto } from '@/services/media/photos';
+import { discardRefusedFile } from '@/services/media/refusedFiles';
 import { createSyncController } from '@/services/sync/syncController';
 import { StoreReader } from '@/store/StoreReader';
 import { backUpAccount } from '@/test/support/accountBackup';
@@ -25,7 +27,7 @@ import {
 } from '@/test/support/mediaFixtures';
 import { installPhoneFormData } from '@/test/support/phoneFormData';
 import { createAccountWithDevices } from '@/test/support/syncDevices';
-import { buildCompany, buildSentVersion } from '@/test/support/syncFixtures';
+import { buildCompany, buildSentVersion, buildTool } from '@/test/support/syncFixtures';
 import { startTestServer } from '@/test/support/testServer';
 
 installPhoneFormData();
@@ -38,7 +40,7 @@ const proxyServer = createServer((request, response) => {
 let server, accountId, client, phone, tablet;
 
 /** Each of the device's next media requests gets the next of `proxyStatuses`, if there is one. */
-function attachController(device) {
+function attachController(device, { hasPrefetch = false } = {}) {
   const proxyStatuses = [];
   const deviceClient = {
     sendRequest(request) {
@@ -48,9 +50,18 @@ function attachController(device) {
     },
   };
   const mediaStep = createMediaStep(device.store, deviceClient);
-  const { requestSync, stop } = createSyncController(device.store, deviceClient, mediaStep);
+  const prefetch = jest.fn(
+    hasPrefetch ? createPhotoPrefetch(device.store, deviceClient) : undefined,
+  );
+  const { requestSync, stop } = createSyncController(
+    device.store,
+    deviceClient,
+    mediaStep,
+    prefetch,
+  );
+  const sync = () => requestSync().finally(() => prefetch.mock.results.at(-1)?.value);
   const showPhoto = async (id) => ensureMediaFile(device.store, await device.getRow('media', id));
-  return { ...device, client: deviceClient, proxyStatuses, sync: requestSync, stop, showPhoto };
+  return { ...device, client: deviceClient, proxyStatuses, sync, stop, showPhoto };
 }
 
 async function addSyncedPhoto() {
@@ -77,7 +88,7 @@ afterAll(async () => {
 beforeEach(async () => {
   const account = await createAccountWithDevices(server);
   ({ accountId, client } = account);
-  [phone, tablet] = [account.phone, account.tablet].map(attachController);
+  [phone, tablet] = [account.phone, account.tablet].map((device) => attachController(device));
   await phone.insertRow('jobs', buildJob({ id: 'job' }));
 });
 
@@ -107,6 +118,23 @@ describe('uploads', () => {
     listMediaFiles(phone.store)[0].write('corrupt');
     await addTestPhoto(phone.store);
     expect(await phone.sync()).toMatchObject({ phase: 'idle', waitingUploadCount: 1 });
+  });
+
+  test("a corrupt file is listed with its job and the server's reason", async () => {
+    const id = await addTestPhoto(phone.store);
+    listMediaFiles(phone.store)[0].write('corrupt');
+    await phone.sync();
+    expect((await phone.sync()).refusedFiles).toMatchObject([
+      { id, reason: 'The file is not a JPEG or PNG picture.', photo: { row: { jobId: 'job' } } },
+    ]);
+  });
+
+  test('discarding a refused logo clears it from the company and the queue', async () => {
+    await phone.insertRow('company', buildCompany({ logoId: await addTestLogo() }));
+    listMediaFiles(phone.store)[0].write('corrupt');
+    await discardRefusedFile(phone.store, (await phone.sync()).refusedFiles[0]);
+    expect(await phone.sync()).toMatchObject({ waitingUploadCount: 0 });
+    expect(await phone.listRows('company')).toMatchObject([{ logoId: null }]);
   });
 
   test('full storage is reported, and the photo stays queued', async () => {
@@ -189,18 +217,49 @@ describe('downloads', () => {
   });
 });
 
+describe('the prefetch', () => {
+  beforeEach(async () => {
+    tablet = attachController(tablet, { hasPrefetch: true });
+    await tablet.sync();
+  });
+
+  test('downloads the photos of active jobs and of tools', async () => {
+    const tool = await phone.insertRow('tools', buildTool());
+    await addTestPhoto(phone.store, { group: { table: 'toolPhotos', parentId: tool.id } });
+    await addSyncedPhoto();
+    expect(listMediaFiles(tablet.store)).toHaveLength(2);
+  });
+
+  test("leaves an archived job's photos until it is reopened", async () => {
+    await phone.updateRow('jobs', 'job', { stage: 'paid_archived' });
+    await addSyncedPhoto();
+    expect(listMediaFiles(tablet.store)).toEqual([]);
+    await tablet.updateRow('jobs', 'job', { stage: 'completed' });
+    await tablet.sync();
+    expect(listMediaFiles(tablet.store)).toHaveLength(1);
+  });
+
+  test('retries a failed download after the next sync', async () => {
+    tablet.proxyStatuses.push(503);
+    await addSyncedPhoto();
+    expect(listMediaFiles(tablet.store)).toEqual([]);
+    await tablet.sync();
+    expect(listMediaFiles(tablet.store)).toHaveLength(1);
+  });
+
+  test('scans no table after an idle sync', async () => {
+    await addSyncedPhoto();
+    const listEntries = jest.spyOn(StoreReader.prototype, 'listEntries');
+    await tablet.sync();
+    expect(listEntries).not.toHaveBeenCalled();
+    listEntries.mockRestore();
+  });
+});
+
 test('deleting a photo removes its file from the other device', async () => {
   await addSyncedPhoto();
   await deletePhoto(tablet.store, BEFORE_PHOTOS, (await tablet.listRows('jobPhotos'))[0]);
   await tablet.sync();
   await phone.sync();
   expect(listMediaFiles(phone.store)).toEqual([]);
-});
-
-test('an idle sync does not scan the media table', async () => {
-  await addSyncedPhoto();
-  const listEntries = jest.spyOn(StoreReader.prototype, 'listEntries');
-  await tablet.sync();
-  expect(listEntries).not.toHaveBeenCalledWith('media');
-  listEntries.mockRestore();
 });
