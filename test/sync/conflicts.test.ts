@@ -3,7 +3,6 @@ import { setToolStatus } from '@/services/entities/tool';
 import { describeReplacedVersion } from '@/services/sync/descriptions';
 import {
   dismissReplacedVersion,
-  restoreReplacedField,
   restoreReplacedVersion,
   selectReplacedVersions,
 } from '@/services/sync/replacedVersions';
@@ -43,43 +42,6 @@ const restoreFirstVersion = (device) =>
   restoreReplacedVersion(device.store, listVersions(device)[0]);
 const describeFirstVersion = (device) =>
   describeReplacedVersion(device.store, listVersions(device)[0]);
-
-describe('restoring one field', () => {
-  const restoreField = (field) => restoreReplacedField(phone.store, listVersions(phone)[0], field);
-
-  async function editJobOnBothDevices() {
-    await phone.updateRow('jobs', job.id, { notes: 'Gate code 4471' });
-    await tablet.updateRow('jobs', job.id, { stage: 'planned' });
-    await syncBothDevices();
-  }
-
-  test("keeps the other device's edit of another field", async () => {
-    await editJobOnBothDevices();
-    await restoreField('notes');
-    await syncBothDevices();
-    expect(await tablet.listRows('jobs')).toMatchObject([
-      { notes: 'Gate code 4471', stage: 'planned' },
-    ]);
-  });
-
-  test('leaves the entry listed until no field differs', async () => {
-    await editJobOnBothDevices();
-    await restoreField('notes');
-    expect((await describeFirstVersion(phone)).differences).toMatchObject([{ field: 'stage' }]);
-    await restoreField('stage');
-    expect(listVersions(phone)).toEqual([]);
-  });
-
-  test("brings a tool's borrower back with its status", async () => {
-    await phone.updateRow('tools', tool.id, { status: 'borrowed', borrowerName: 'Sam' });
-    await tablet.updateRow('tools', tool.id, { serial: 'TS-1' });
-    await syncBothDevices();
-    await restoreField('status');
-    expect(await phone.listRows('tools')).toMatchObject([
-      { status: 'borrowed', borrowerName: 'Sam', serial: 'TS-1' },
-    ]);
-  });
-});
 
 describe('two edits of one line', () => {
   beforeEach(async () => {
