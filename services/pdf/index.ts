@@ -6,7 +6,7 @@ import { loadFonts } from './fonts';
 import { layoutDocument } from './layout';
 import { paintPreviewHtml } from './paint/html';
 import type { DocumentLogo } from './types';
-import { writePdfFile } from './writePdfFile';
+import { preparePdfWriter, writePdfFile } from './writePdfFile';
 
 // In the browser this module includes pdfkit, so reach it only through import().
 
@@ -14,7 +14,8 @@ export type { DocumentLogo, PdfFile };
 
 /** Loads all that a PDF needs, so that one can be made later with no network. */
 export async function preparePdfEngine(): Promise<void> {
-  await loadFonts();
+  const { fonts } = await loadFonts();
+  await preparePdfWriter(fonts);
 }
 
 /** A self-contained page for a WebView with scripts off or a sandboxed iframe. */
