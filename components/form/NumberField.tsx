@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 
 import { AppButton } from '@/components/buttons/AppButton';
 import { Column } from '@/components/layout/Column';
@@ -13,7 +13,10 @@ interface NumberFieldProps extends TextFieldProps {
 }
 
 /** Holds text, not a number, so that "12," can be typed. It shows its own parse errors. */
-export function NumberField({ kind, ...fieldProps }: NumberFieldProps): ReactElement {
+export const NumberField = memo(function NumberField({
+  kind,
+  ...fieldProps
+}: NumberFieldProps): ReactElement {
   const [isTyping, setIsTyping] = useState(false);
   const result = parseNumberText(fieldProps.value, kind);
   const failure = result.ok || result.reason === 'empty' ? undefined : result;
@@ -51,4 +54,4 @@ export function NumberField({ kind, ...fieldProps }: NumberFieldProps): ReactEle
       )}
     </Column>
   );
-}
+});

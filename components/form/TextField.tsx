@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { memo, useState, type ReactElement, type ReactNode } from 'react';
 import { Platform, StyleSheet, type TextInputProps } from 'react-native';
 
 import { usePalette } from '@/context/theme';
@@ -20,7 +20,7 @@ export interface TextFieldProps
   trailing?: ReactNode;
 }
 
-export function TextField({
+export const TextField = memo(function TextField({
   label,
   hideLabel,
   hint,
@@ -81,7 +81,7 @@ export function TextField({
       {trailing}
     </FieldFrame>
   );
-}
+});
 
 const styles = StyleSheet.create({
   // The frame draws the focus ring.

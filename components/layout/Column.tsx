@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { getCachedStyle } from '@/styles/cachedStyle';
 import { space } from '@/styles/tokens';
 
 interface ColumnProps {
@@ -11,5 +12,6 @@ interface ColumnProps {
 }
 
 export function Column({ gap, fill, children }: ColumnProps): ReactElement {
-  return <View style={{ gap: gap && space[gap], flex: fill ? 1 : undefined }}>{children}</View>;
+  const style = getCachedStyle({ gap: gap && space[gap], flex: fill ? 1 : undefined });
+  return <View style={style}>{children}</View>;
 }

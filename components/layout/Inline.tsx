@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
 
+import { getCachedStyle } from '@/styles/cachedStyle';
 import { space } from '@/styles/tokens';
 
 interface InlineProps {
@@ -19,12 +20,12 @@ export function Inline({
   wrap,
   children,
 }: InlineProps): ReactElement {
-  const style: ViewStyle = {
+  const style = getCachedStyle({
     flexDirection: 'row',
     flexWrap: wrap ? 'wrap' : 'nowrap',
     alignItems: align,
     justifyContent: justify,
     gap: space[gap],
-  };
+  });
   return <View style={style}>{children}</View>;
 }

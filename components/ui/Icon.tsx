@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { usePalette } from '@/context/theme';
 import { MaterialIcons } from '@/device/uiFonts';
@@ -13,6 +13,10 @@ interface IconProps {
 }
 
 /** Decorative: the control that contains an icon carries the accessible name. */
-export function Icon({ name, size = 24, tone = 'accent' }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  name,
+  size = 24,
+  tone = 'accent',
+}: IconProps): ReactElement {
   return <MaterialIcons name={name} size={size} color={usePalette()[tone]} aria-hidden />;
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { usePalette } from '@/context/theme';
@@ -12,7 +12,10 @@ export interface StatusPillProps {
   color: PillColor;
 }
 
-export function StatusPill({ label, color }: StatusPillProps): ReactElement {
+export const StatusPill = memo(function StatusPill({
+  label,
+  color,
+}: StatusPillProps): ReactElement {
   const { text, fill } = usePalette().pills[color];
   return (
     <View style={[styles.pill, { backgroundColor: fill }]}>
@@ -21,7 +24,7 @@ export function StatusPill({ label, color }: StatusPillProps): ReactElement {
       </AppText>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   pill: { borderRadius: radius.pill, paddingHorizontal: space.md, paddingVertical: space.xs },

@@ -3,6 +3,7 @@ import type * as z from 'zod/mini';
 
 import { useDraft } from './useDraft';
 import { useFieldControls, type FieldControls, type Focusable } from './useFieldControls';
+import { useFieldHandlers } from './useFieldHandlers';
 
 type FieldName<Values> = keyof Values & string;
 
@@ -58,6 +59,12 @@ export function useFormState<Values extends object>(
     controls.clearErrors(Object.keys(patch) as FieldName<Values>[]);
   }
 
+  const getFieldHandlers = useFieldHandlers<FieldName<Values>>({
+    setValue: (name, value) => setValues({ [name]: value } as Partial<Values>),
+    registerInput: controls.registerInput,
+    focusField: controls.focusField,
+  });
+
   function finishForm(): void {
     isFinishedRef.current = true;
     updateEdits(() => null);
@@ -70,10 +77,8 @@ export function useFormState<Values extends object>(
     setValues,
     bindField: (name, nextName) => ({
       value: values[name],
-      onChange: (value) => setValues({ [name]: value } as unknown as Partial<Values>),
       error: controls.errors[name],
-      inputRef: (input) => controls.registerInput(name, input),
-      onNext: nextName && (() => controls.focusField(nextName)),
+      ...getFieldHandlers(name, nextName),
     }),
     async submitForm(schema, save) {
       if (isFinishedRef.current || isSavingRef.current) return false;

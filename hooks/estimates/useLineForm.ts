@@ -45,6 +45,7 @@ export interface LineFormOptions {
 export interface LineFormActions {
   changeType: (type: LineType) => void;
   changeUnit: (unit: string) => void;
+  appendLineBreak: () => void;
   applyTemplate: (template: LineTemplate) => void;
   setIsMeasuring: (isMeasuring: boolean) => void;
   applyMeasurement: (measurement: Measurement, quantity: MeasuredQuantity) => void;
@@ -125,6 +126,10 @@ export function useLineForm({
   const actions = useStableHandlers<LineFormActions>({
     changeType: (type) => form.setValues(storedLine ? { type } : getTypeChange(values, type)),
     changeUnit: (unit) => form.setValues({ unit }),
+    appendLineBreak() {
+      form.setValues({ description: `${values.description}\n` });
+      form.focusField('description');
+    },
     applyTemplate(template) {
       form.setValues({ ...template, unitPrice: formatNumberText(template.unitPrice, 'price') });
       if (values.measurement && template.unit !== values.unit) form.setValues({ qty: '' });

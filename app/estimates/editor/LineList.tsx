@@ -1,5 +1,5 @@
 import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, Platform, StyleSheet, View } from 'react-native';
 
 import { LineSheet } from '@/app/estimates/line/LineSheet';
 import { PricePickerSheet } from '@/app/prices/PricePickerSheet';
@@ -184,7 +184,12 @@ export function LineList({
 }
 
 const styles = StyleSheet.create({
-  content: { ...contentColumn, padding: space.lg },
+  content: {
+    ...contentColumn,
+    padding: space.lg,
+    // A CSS flex container measures every row again whenever the totals under them change.
+    ...Platform.select<object>({ web: { display: 'block' } }),
+  },
   spaced: { marginBottom: space.md },
   addTile: { flexGrow: 1 },
 });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 
 import { UnitField } from '@/app/prices/UnitField';
 import { IconButton } from '@/components/buttons/IconButton';
@@ -34,10 +34,17 @@ export function LineSheet({ sections, ...formOptions }: LineSheetProps): ReactEl
   const pricedLine = parsePricedLine(values);
 
   // The return key is "Next", so a line break needs its own button.
-  function appendLineBreak(): void {
-    form.setValues({ description: `${values.description}\n` });
-    form.focusField('description');
-  }
+  const lineBreakButton = useMemo(
+    () => (
+      <IconButton
+        icon="keyboard-return"
+        tone="muted"
+        label="Add a line break"
+        onPress={actions.appendLineBreak}
+      />
+    ),
+    [actions],
+  );
 
   return (
     <>
@@ -66,16 +73,7 @@ export function LineSheet({ sections, ...formOptions }: LineSheetProps): ReactEl
               multiline
               autoFocus={!storedLine}
               {...form.bindField('description', 'qty')}
-              trailing={
-                values.description !== '' && (
-                  <IconButton
-                    icon="keyboard-return"
-                    tone="muted"
-                    label="Add a line break"
-                    onPress={appendLineBreak}
-                  />
-                )
-              }
+              trailing={values.description !== '' && lineBreakButton}
             />
             {!storedLine && values.unitPrice === '' && (
               <LineSuggestions
