@@ -1,4 +1,5 @@
 const { readdirSync } = require('node:fs');
+const { availableParallelism } = require('node:os');
 
 // test/support/fakes/<package name>.ts replaces the native side of that package.
 const fakePackages = readdirSync('test/support/fakes').map((fileName) => [
@@ -25,6 +26,8 @@ function createPhoneProject(platform) {
 
 module.exports = {
   testTimeout: 60_000,
+  // Jest's default leaves one of two cores idle, and many workers exhaust PostgreSQL's connections.
+  maxWorkers: Math.min(availableParallelism(), 4),
   projects: [
     {
       displayName: 'node',

@@ -17,8 +17,11 @@ export async function startNewEstimate(page, jobFields = {}) {
 
 /** Opens the editor on a stored estimate. See `seedEstimate` for `options`. */
 export async function openSeededEstimate(page, options) {
-  const seeded = await startWithData(page, (transaction) => seedEstimate(transaction, options));
-  await page.goto(`/estimates/${seeded.estimate.id}`);
+  const seeded = await startWithData(
+    page,
+    (transaction) => seedEstimate(transaction, options),
+    ({ estimate }) => `/estimates/${estimate.id}`,
+  );
   await page.getByTestId('total').waitFor();
   return seeded;
 }

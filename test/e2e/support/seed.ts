@@ -29,11 +29,11 @@ function importRecordsInPage(recordsJson) {
 }
 
 /** Opens the app as a guest whose store holds what `seed(transaction)` wrote, and returns its result. */
-export async function startWithData(page, seed) {
+export async function startWithData(page, seed, getPath = () => '/') {
   const store = await openTestStore();
   const result = await store.commit(seed);
   await startAsGuest(page);
   await page.evaluate(importRecordsInPage, JSON.stringify(await exportRecords(store)));
-  await page.reload();
+  await page.goto(getPath(result));
   return result;
 }
