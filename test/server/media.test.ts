@@ -134,17 +134,27 @@ describe('a download', () => {
 });
 
 describe('an invalid upload', () => {
-  const truncate = (bytes: Buffer) => bytes.subarray(0, bytes.length / 2);
-  const pad = (bytes: Buffer) => Buffer.concat([bytes], MAX_UPLOAD_BYTES + 1);
+  const truncateBytes = (bytes: Buffer) => bytes.subarray(0, bytes.length / 2);
+  const padBytes = (bytes: Buffer) => Buffer.concat([bytes], MAX_UPLOAD_BYTES + 1);
 
   test.each([
     ['an empty file', 415, 'not a JPEG or PNG', () => Buffer.alloc(0)],
     ['an SVG', 415, 'not a JPEG or PNG', () => Buffer.from('<svg width="9" height="9"/>')],
     ['a WebP', 415, 'not a JPEG or PNG', () => createImage().webp().toBuffer()],
-    ['half a JPEG', 415, 'damaged', () => createImage(900, 900).jpeg().toBuffer().then(truncate)],
-    ['half a PNG', 415, 'damaged', () => createImage(900, 900).png().toBuffer().then(truncate)],
+    [
+      'half a JPEG',
+      415,
+      'damaged',
+      () => createImage(900, 900).jpeg().toBuffer().then(truncateBytes),
+    ],
+    [
+      'half a PNG',
+      415,
+      'damaged',
+      () => createImage(900, 900).png().toBuffer().then(truncateBytes),
+    ],
     ['too many pixels', 413, '25 megapixels', () => createImage(5001, 5000).jpeg().toBuffer()],
-    ['too many bytes', 413, '10 MB', () => createImage().jpeg().toBuffer().then(pad)],
+    ['too many bytes', 413, '10 MB', () => createImage().jpeg().toBuffer().then(padBytes)],
   ])('of %s is a %i that names the cause', async (_name, status, cause, createBytes) => {
     const response = await uploadFile(server, account, await createBytes());
     expect(response).toMatchObject({ status, error: { message: expect.stringContaining(cause) } });

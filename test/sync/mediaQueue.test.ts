@@ -59,15 +59,15 @@ function attachController(device, { hasPrefetch = false } = {}) {
     mediaStep,
     prefetch,
   );
-  const sync = () => requestSync().finally(() => prefetch.mock.results.at(-1)?.value);
+  const runSync = () => requestSync().finally(() => prefetch.mock.results.at(-1)?.value);
   const showPhoto = async (id) => ensureMediaFile(device.store, await device.getRow('media', id));
-  return { ...device, client: deviceClient, proxyStatuses, sync, stop, showPhoto };
+  return { ...device, client: deviceClient, proxyStatuses, runSync, stop, showPhoto };
 }
 
 async function addSyncedPhoto() {
   const mediaId = await addTestPhoto(phone.store);
-  await phone.sync();
-  await tablet.sync();
+  await phone.runSync();
+  await tablet.runSync();
   return mediaId;
 }
 
@@ -98,11 +98,11 @@ describe('uploads', () => {
   test('an upload that gets a 503 stays pending, keeps its file and goes through later', async () => {
     const mediaId = await addTestPhoto(phone.store);
     phone.proxyStatuses.push(503);
-    expect(await phone.sync()).toMatchObject({ phase: 'failed', waitingUploadCount: 1 });
+    expect(await phone.runSync()).toMatchObject({ phase: 'failed', waitingUploadCount: 1 });
     expect((await phone.getRow('media', mediaId)).remoteKey).toBeNull();
     expect(listMediaFiles(phone.store)).toHaveLength(1);
 
-    expect(await phone.sync()).toMatchObject({ phase: 'idle', waitingUploadCount: 0 });
+    expect(await phone.runSync()).toMatchObject({ phase: 'idle', waitingUploadCount: 0 });
     expect((await phone.getRow('media', mediaId)).remoteKey).toEqual(expect.any(String));
   });
 
@@ -110,21 +110,21 @@ describe('uploads', () => {
     await addTestPhoto(phone.store);
     await addTestPhoto(phone.store);
     phone.proxyStatuses.push(500);
-    expect(await phone.sync()).toMatchObject({ phase: 'failed', waitingUploadCount: 1 });
+    expect(await phone.runSync()).toMatchObject({ phase: 'failed', waitingUploadCount: 1 });
   });
 
   test('a corrupt file neither blocks the next nor fails the sync', async () => {
     await addTestPhoto(phone.store);
     listMediaFiles(phone.store)[0].write('corrupt');
     await addTestPhoto(phone.store);
-    expect(await phone.sync()).toMatchObject({ phase: 'idle', waitingUploadCount: 1 });
+    expect(await phone.runSync()).toMatchObject({ phase: 'idle', waitingUploadCount: 1 });
   });
 
   test("a corrupt file is listed with its job and the server's reason", async () => {
     const id = await addTestPhoto(phone.store);
     listMediaFiles(phone.store)[0].write('corrupt');
-    await phone.sync();
-    expect((await phone.sync()).refusedFiles).toMatchObject([
+    await phone.runSync();
+    expect((await phone.runSync()).refusedFiles).toMatchObject([
       { id, reason: 'The file is not a JPEG or PNG picture.', photo: { row: { jobId: 'job' } } },
     ]);
   });
@@ -132,8 +132,8 @@ describe('uploads', () => {
   test('discarding a refused logo clears it from the company and the queue', async () => {
     await phone.insertRow('company', buildCompany({ logoId: await addTestLogo() }));
     listMediaFiles(phone.store)[0].write('corrupt');
-    await discardRefusedFile(phone.store, (await phone.sync()).refusedFiles[0]);
-    expect(await phone.sync()).toMatchObject({ waitingUploadCount: 0 });
+    await discardRefusedFile(phone.store, (await phone.runSync()).refusedFiles[0]);
+    expect(await phone.runSync()).toMatchObject({ waitingUploadCount: 0 });
     expect(await phone.listRows('company')).toMatchObject([{ logoId: null }]);
   });
 
@@ -143,11 +143,11 @@ describe('uploads', () => {
       accountId,
     ]);
     await addTestPhoto(phone.store);
-    expect(await phone.sync()).toMatchObject({ phase: 'storage_full', waitingUploadCount: 1 });
+    expect(await phone.runSync()).toMatchObject({ phase: 'storage_full', waitingUploadCount: 1 });
   });
 
   test('files are uploaded again after a server restore', async () => {
-    await phone.sync();
+    await phone.runSync();
     const restoreBackup = await backUpAccount(server, accountId);
     const mediaId = await addSyncedPhoto();
     await restoreBackup();
@@ -156,7 +156,7 @@ describe('uploads', () => {
     ]);
     await rm(path.join(server.config.mediaDirectory, accountId), { recursive: true });
 
-    for (const device of [tablet, phone, tablet]) await device.sync();
+    for (const device of [tablet, phone, tablet]) await device.runSync();
     expect(await tablet.showPhoto(mediaId)).toBe(true);
   });
 });
@@ -165,8 +165,8 @@ describe('downloads', () => {
   test('a photo comes down upright on a second device when it is shown', async () => {
     const uri = writeTemporaryFile(await createSidewaysJpeg());
     const mediaId = await addPhoto(phone.store, BEFORE_PHOTOS, uri);
-    await phone.sync();
-    await tablet.sync();
+    await phone.runSync();
+    await tablet.runSync();
     expect(listMediaFiles(tablet.store)).toEqual([]);
 
     await tablet.showPhoto(mediaId);
@@ -177,7 +177,7 @@ describe('downloads', () => {
     const logoId = await addTestLogo();
     await phone.insertRow('company', buildCompany({ name: 'Stone Tiling', logoId }));
     phone.proxyStatuses.push(503);
-    for (const device of [phone, tablet, phone, tablet]) await device.sync();
+    for (const device of [phone, tablet, phone, tablet]) await device.runSync();
     expect(listMediaFiles(tablet.store).map((file) => file.name)).toEqual([`${logoId}.png`]);
   });
 
@@ -186,8 +186,8 @@ describe('downloads', () => {
     const version = buildSentVersion(await phone.insertEstimate());
     version.document.company.logoId = logoId;
     await phone.insertRow('sentVersions', version);
-    await phone.sync();
-    await tablet.sync();
+    await phone.runSync();
+    await tablet.runSync();
     expect(listMediaFiles(tablet.store).map((file) => file.name)).toEqual([`${logoId}.png`]);
   });
 
@@ -220,7 +220,7 @@ describe('downloads', () => {
 describe('the prefetch', () => {
   beforeEach(async () => {
     tablet = attachController(tablet, { hasPrefetch: true });
-    await tablet.sync();
+    await tablet.runSync();
   });
 
   test('downloads the photos of active jobs and of tools', async () => {
@@ -235,7 +235,7 @@ describe('the prefetch', () => {
     await addSyncedPhoto();
     expect(listMediaFiles(tablet.store)).toEqual([]);
     await tablet.updateRow('jobs', 'job', { stage: 'completed' });
-    await tablet.sync();
+    await tablet.runSync();
     expect(listMediaFiles(tablet.store)).toHaveLength(1);
   });
 
@@ -243,14 +243,14 @@ describe('the prefetch', () => {
     tablet.proxyStatuses.push(503);
     await addSyncedPhoto();
     expect(listMediaFiles(tablet.store)).toEqual([]);
-    await tablet.sync();
+    await tablet.runSync();
     expect(listMediaFiles(tablet.store)).toHaveLength(1);
   });
 
   test('scans no table after an idle sync', async () => {
     await addSyncedPhoto();
     const listEntries = jest.spyOn(StoreReader.prototype, 'listEntries');
-    await tablet.sync();
+    await tablet.runSync();
     expect(listEntries).not.toHaveBeenCalled();
     listEntries.mockRestore();
   });
@@ -259,7 +259,7 @@ describe('the prefetch', () => {
 test('deleting a photo removes its file from the other device', async () => {
   await addSyncedPhoto();
   await deletePhoto(tablet.store, BEFORE_PHOTOS, (await tablet.listRows('jobPhotos'))[0]);
-  await tablet.sync();
-  await phone.sync();
+  await tablet.runSync();
+  await phone.runSync();
   expect(listMediaFiles(phone.store)).toEqual([]);
 });

@@ -2,17 +2,17 @@
 export function createRandom(seed) {
   let state = seed;
 
-  function nextFloat() {
+  function generateFloat() {
     state = (state + 0x6d2b79f5) | 0;
     let bits = Math.imul(state ^ (state >>> 15), 1 | state);
     bits = (bits + Math.imul(bits ^ (bits >>> 7), 61 | bits)) ^ bits;
     return ((bits ^ (bits >>> 14)) >>> 0) / 2 ** 32;
   }
-  const nextInteger = (bound) => Math.floor(nextFloat() * bound);
+  const nextInteger = (bound) => Math.floor(generateFloat() * bound);
 
   return {
     nextInteger,
-    nextBoolean: (probability) => nextFloat() < probability,
+    nextBoolean: (probability) => generateFloat() < probability,
     nextId: () => nextInteger(2 ** 32).toString(16),
     pickItem: (items) => items[nextInteger(items.length)],
   };
