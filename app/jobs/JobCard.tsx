@@ -29,14 +29,20 @@ function formatJobDates({ startDate, endDate }: Job, isOverdue: boolean): string
   return `${formatDay(startDate)} – ${formatDay(endDate)}`;
 }
 
+/** Separate from the card, because `useToday` re-renders on every change of screen focus. */
+function JobDatesRow({ job }: { job: Job }): ReactElement | null {
+  const isOverdue = isJobOverdue(job, useToday());
+  const text = formatJobDates(job, isOverdue);
+  if (text === '') return null;
+  return <InfoRow icon={isOverdue ? 'event-busy' : 'event'} text={text} isWarning={isOverdue} />;
+}
+
 export const JobCard = memo(function JobCard({
   job,
   isSelected,
   onPress,
 }: JobCardProps): ReactElement {
   const valueText = useJobValueText(job.id);
-  const isOverdue = isJobOverdue(job, useToday());
-  const datesText = formatJobDates(job, isOverdue);
   return (
     <ItemCard
       title={job.title}
@@ -57,9 +63,7 @@ export const JobCard = memo(function JobCard({
         )}
       </InfoRow>
       {job.siteAddress !== '' && <InfoRow icon="place" text={joinLines(job.siteAddress)} />}
-      {datesText !== '' && (
-        <InfoRow icon={isOverdue ? 'event-busy' : 'event'} text={datesText} isWarning={isOverdue} />
-      )}
+      <JobDatesRow job={job} />
     </ItemCard>
   );
 });

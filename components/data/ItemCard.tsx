@@ -29,22 +29,28 @@ export function ItemCard({
   children,
 }: ItemCardProps): ReactElement {
   const cardStyles = useCardStyles();
-  const content = (
-    <Inline gap="md">
-      {leading}
-      <Column gap="xs" fill>
-        <Inline gap="xs" align="flex-start" wrap>
-          <AppText variant="cardTitle" numberOfLines={2} style={styles.title}>
-            {title}
-          </AppText>
-          <Inline gap="xs" wrap>
-            {accessory}
-          </Inline>
+  const details = (
+    <Column gap="xs" fill={leading !== undefined}>
+      <Inline gap="xs" align="flex-start" wrap>
+        <AppText variant="cardTitle" numberOfLines={2} style={styles.title}>
+          {title}
+        </AppText>
+        <Inline gap="xs" wrap>
+          {accessory}
         </Inline>
-        {children}
-      </Column>
-    </Inline>
+      </Inline>
+      {children}
+    </Column>
   );
+  const content =
+    leading === undefined ? (
+      details
+    ) : (
+      <Inline gap="md">
+        {leading}
+        {details}
+      </Inline>
+    );
   if (!onPress) return <Card>{content}</Card>;
   return (
     <Touchable
