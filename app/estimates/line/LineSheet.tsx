@@ -83,7 +83,7 @@ export function LineSheet({ sections, ...formOptions }: LineSheetProps): ReactEl
               />
             )}
             <Column>
-              <FieldRow minFieldWidth={88}>
+              <FieldRow minFieldWidth={100}>
                 <NumberField
                   label="Quantity"
                   kind="quantity"
