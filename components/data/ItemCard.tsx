@@ -1,11 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { PixelRatio, StyleSheet } from 'react-native';
 
 import { Touchable } from '@/components/buttons/Touchable';
 import { Card, useCardStyles } from '@/components/layout/Card';
 import { Column } from '@/components/layout/Column';
 import { Inline } from '@/components/layout/Inline';
 import { AppText } from '@/components/ui/AppText';
+import { MAX_FONT_SCALE } from '@/styles/tokens';
+
+/** Grows with the text size, so that a pill wraps under the title rather than cutting it short. */
+const TITLE_WIDTH_PERCENT = 40 * Math.min(PixelRatio.getFontScale(), MAX_FONT_SCALE);
 
 interface ItemCardProps {
   title: string;
@@ -65,5 +69,5 @@ export function ItemCard({
 
 const styles = StyleSheet.create({
   // With flexShrink, Yoga ignores the flexBasis of a row's only flexible child and does not wrap.
-  title: { flexGrow: 1, flexBasis: '40%', minWidth: 120 },
+  title: { flexGrow: 1, flexBasis: `${TITLE_WIDTH_PERCENT}%`, minWidth: 120 },
 });
